@@ -1,0 +1,5 @@
+export const LOAD_STATUS = {
+  LOADING: 'loading',
+  READY: 'ready',
+  FAILED: 'failed',
+};
