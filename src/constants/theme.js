@@ -33,6 +33,7 @@ export const GRADIENTS = {
   highlight: [COLORS.orange, COLORS.pink],
   card: [COLORS.surfaceHigh, COLORS.surfaceLow],
   screen: ['#44200B', '#1C1111', COLORS.background],
+  fadeToBackground: [`${COLORS.background}00`, COLORS.background],
   red: ['#B92523', COLORS.red],
   amber: ['#C47F08', COLORS.amber],
   green: ['#318A52', COLORS.greenText],
@@ -52,3 +53,14 @@ export const RADII = {field: 12, card: 16, sheet: 24, pill: 999};
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 560;
 export const PRESSED_OPACITY = 0.7;
+
+// The disco ball's facets: five shades from dark to bright, then two tints.
+export const MIRROR_COLORS = [
+  '#5A3F31',
+  '#8F6B52',
+  '#CFA37C',
+  COLORS.peach,
+  COLORS.text,
+  COLORS.accent,
+  COLORS.pink,
+];

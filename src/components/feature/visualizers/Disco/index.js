@@ -1,0 +1,80 @@
+import {View} from 'react-native';
+import {COLORS, SPACING} from '../../../../constants/theme';
+import {BeatGlow} from '../BeatGlow';
+import {ReadoutBacking} from '../ReadoutBacking';
+import {createRange} from '../range';
+import {getReadoutBounds} from '../readoutBounds';
+import {Ball} from './Ball';
+import {Beam} from './Beam';
+import {GLINT_COUNT, Glint} from './Glint';
+import {ReflectionColumn} from './ReflectionColumn';
+import {createColumns} from './reflectionGeometry';
+import {styles} from './style';
+
+const MIN_BALL_RADIUS = 32;
+const MAX_BALL_RADIUS = 96;
+
+/** The ball hangs above the readout; on a short screen it rises into the header. */
+function getBallGeometry(layout) {
+  const bottom = getReadoutBounds(layout).top - SPACING.sm;
+  const availableRadius = (bottom - layout.top + SPACING.lg) / 2;
+  const radius = Math.max(
+    MIN_BALL_RADIUS,
+    Math.min(availableRadius, MAX_BALL_RADIUS),
+  );
+  return {x: layout.centerX, y: bottom - radius, radius};
+}
+
+export function Disco({clock, layout}) {
+  const ball = getBallGeometry(layout);
+  const columns = createColumns(layout, ball);
+
+  return (
+    <>
+      <BeatGlow
+        clock={clock}
+        color={COLORS.pink}
+        baseOpacity={0.13}
+        flashOpacity={0.07}
+        x={ball.x}
+        y={ball.y}
+        radiusX={layout.width}
+        radiusY={layout.bottom}
+      />
+      <BeatGlow
+        clock={clock}
+        color={COLORS.orange}
+        baseOpacity={0.3}
+        flashOpacity={0.3}
+        x={ball.x}
+        y={ball.y}
+        radiusX={2.6 * ball.radius}
+        radiusY={2.6 * ball.radius}
+      />
+      {columns.map(column => (
+        <Beam key={column.index} clock={clock} ball={ball} column={column} />
+      ))}
+      {columns.map(column => (
+        <ReflectionColumn
+          key={column.index}
+          clock={clock}
+          ball={ball}
+          column={column}
+        />
+      ))}
+      <ReadoutBacking layout={layout} />
+      <View
+        style={[styles.cord, {left: ball.x, height: ball.y - ball.radius}]}
+      />
+      <Ball clock={clock} ball={ball} />
+      {createRange(GLINT_COUNT).map(glintIndex => (
+        <Glint
+          key={glintIndex}
+          clock={clock}
+          ball={ball}
+          glintIndex={glintIndex}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import {COLORS, SPACING} from '../../../../constants/theme';
+import {BeatGlow} from '../BeatGlow';
+import {getReadoutBounds} from '../readoutBounds';
+import {Spectrum} from './Spectrum';
+import {Waveform} from './Waveform';
+
+const MIN_HEIGHT = 36;
+// Both SVGs are redrawn on every frame, so a tablet does not get taller ones.
+const MAX_WAVEFORM_HEIGHT = 130;
+const MAX_SPECTRUM_HEIGHT = 170;
+
+const fitHeight = (availableHeight, maxHeight) =>
+  Math.max(MIN_HEIGHT, Math.min(availableHeight - SPACING.xl, maxHeight));
+
+export function Wave({clock, layout, isActive}) {
+  const {width, top, bottom, centerX, radius} = layout;
+  const readout = getReadoutBounds(layout);
+  const waveformY = (top + readout.top) / 2;
+  const spectrumHeight = fitHeight(
+    bottom - readout.bottom,
+    MAX_SPECTRUM_HEIGHT,
+  );
+  const spectrumY = bottom - SPACING.lg - spectrumHeight / 2;
+
+  return (
+    <>
+      <BeatGlow
+        clock={clock}
+        color={COLORS.pink}
+        baseOpacity={0.04}
+        flashOpacity={0.14}
+        x={centerX}
+        y={waveformY}
+        radiusX={0.7 * width}
+        radiusY={0.8 * radius}
+      />
+      <BeatGlow
+        clock={clock}
+        color={COLORS.orange}
+        baseOpacity={0.16}
+        flashOpacity={0.24}
+        x={centerX}
+        y={spectrumY + spectrumHeight / 4}
+        radiusX={0.85 * width}
+        radiusY={1.3 * radius}
+      />
+      <Waveform
+        clock={clock}
+        isActive={isActive}
+        x={centerX}
+        y={waveformY}
+        width={width}
+        height={fitHeight(readout.top - top, MAX_WAVEFORM_HEIGHT)}
+      />
+      <Spectrum
+        clock={clock}
+        isActive={isActive}
+        x={centerX}
+        y={spectrumY}
+        width={width - 2 * SPACING.lg}
+        height={spectrumHeight}
+      />
+    </>
+  );
+}

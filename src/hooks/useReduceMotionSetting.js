@@ -1,0 +1,18 @@
+import {useEffect, useState} from 'react';
+import {AccessibilityInfo} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
+
+/** Follows the system setting; Reanimated's hook reports only its value at launch. */
+export function useReduceMotionSetting() {
+  const [isEnabled, setIsEnabled] = useState(useReducedMotion());
+
+  useEffect(() => {
+    const subscription = AccessibilityInfo.addEventListener(
+      'reduceMotionChanged',
+      setIsEnabled,
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return isEnabled;
+}
