@@ -19,10 +19,12 @@ export const COLORS = {
   text: '#FDF5E6',
   textMuted: '#B0B0B0',
   textOnAccent: '#121212',
+  textSelection: 'rgba(254, 149, 74, 0.55)',
 
   red: '#FB3836',
   amber: '#FCA510',
   green: '#48B16E',
+  redSurface: '#D92D2B',
   // Lighter variants that keep a contrast of 4.5:1 as text on every surface.
   redText: '#FF7B79',
   greenText: '#62D68A',
@@ -52,6 +54,7 @@ export const RADII = {field: 12, card: 16, sheet: 24, pill: 999};
 
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 560;
+export const MAX_FONT_SCALE = 2;
 export const PRESSED_OPACITY = 0.7;
 
 // The disco ball's facets: five shades from dark to bright, then two tints.

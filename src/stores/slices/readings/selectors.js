@@ -14,10 +14,11 @@ export const selectVisibleReadings = createSelector(
 export const selectReadingById = (state, id) =>
   state.readings.items.find(item => item.id === id);
 
-export const selectUndoToken = (state, id) =>
-  selectPendingDeletions(state)[id]?.undoToken;
-
-export const selectUndoableCount = state =>
-  Object.values(selectPendingDeletions(state)).filter(
-    ({undoToken}) => undoToken !== null,
-  ).length;
+/** Returns the tokens of the deletions that can be undone, oldest first. */
+export const selectUndoTokens = createSelector(
+  [selectPendingDeletions],
+  pendingDeletions =>
+    Object.values(pendingDeletions)
+      .map(({undoToken}) => undoToken)
+      .filter(undoToken => undoToken !== null),
+);

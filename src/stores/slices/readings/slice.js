@@ -1,6 +1,6 @@
 import {createSlice, original} from '@reduxjs/toolkit';
 import {LOAD_STATUS} from '../../../constants/loadStatus';
-import {SORT_ORDERS} from '../../../constants/readings';
+import {DEFAULT_READINGS_QUERY} from '../../../constants/readings';
 import {foldText} from '../../../utils/foldText';
 import {
   deleteAllReadings,
@@ -13,7 +13,7 @@ const UNLOADED_LIST = {
   loadStatus: LOAD_STATUS.LOADING,
   errorCode: null,
   // `items` holds the pages of `query` that are loaded so far.
-  query: {searchText: '', sortOrder: SORT_ORDERS.DATE},
+  query: DEFAULT_READINGS_QUERY,
   items: [],
   nextCursor: null,
   // Responses to any other request are stale and are ignored.
@@ -74,7 +74,7 @@ const readingsSlice = createSlice({
           state.activeRequestId = null;
         }
       })
-      .addCase(updateReading.fulfilled, (state, {meta: {arg: reading}}) => {
+      .addCase(updateReading.fulfilled, (state, {payload: reading}) => {
         // original() avoids creating an Immer proxy for each loaded reading.
         const {items, query} = original(state);
         const isMatch = foldText(reading.label).includes(

@@ -32,7 +32,11 @@ export const insertReading = createAsyncThunk(
 
 export const updateReading = createAsyncThunk(
   'readings/update',
-  (reading, {extra}) => extra.storage.updateReading(reading),
+  async (reading, {extra}) => {
+    const updatedReading = {...reading, updatedAt: new Date().toISOString()};
+    await extra.storage.updateReading(updatedReading);
+    return updatedReading;
+  },
 );
 
 export const deleteReading = createAsyncThunk(

@@ -1,0 +1,34 @@
+import {Pressable, View} from 'react-native';
+import {COLORS} from '../../../constants/theme';
+import {Text} from '../Text';
+import {styles} from './style';
+
+/** `options` is an array of {value, label}. */
+export function SegmentedControl({label, options, value, onChange}) {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={({pressed}) => [
+              styles.segment,
+              isSelected && styles.selected,
+              pressed && styles.pressed,
+            ]}>
+            <Text
+              variant="smallStrong"
+              color={isSelected ? COLORS.textOnAccent : COLORS.textMuted}>
+              {option.label}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

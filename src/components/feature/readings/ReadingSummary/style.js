@@ -1,0 +1,17 @@
+import {StyleSheet} from 'react-native';
+import {SPACING} from '../../../../constants/theme';
+
+export const styles = StyleSheet.create({
+  summary: {gap: SPACING.xl, paddingTop: SPACING.lg},
+  tempo: {alignItems: 'center'},
+  metadata: {marginTop: SPACING.sm, textAlign: 'center'},
+  tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md},
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: 14,
+  },
+});

@@ -1,0 +1,47 @@
+import {useState} from 'react';
+import {useDispatch} from 'react-redux';
+import {Button} from '../../components/common/Button';
+import {Confirmation} from '../../components/common/Confirmation';
+import {Sheet} from '../../components/common/Sheet';
+import {ReadingForm} from '../../components/feature/readings/ReadingForm';
+import {SaveHeader} from '../../components/feature/readings/SaveHeader';
+import {SPACING} from '../../constants/theme';
+import {useReadingForm} from '../../hooks/useReadingForm';
+import {insertReading} from '../../stores/slices/readings';
+import {createDraftReading} from '../../utils/reading';
+
+const TITLE = 'Save reading';
+
+export function SaveReadingScreen({route}) {
+  const dispatch = useDispatch();
+  const [draft] = useState(() => createDraftReading(route.params));
+  const form = useReadingForm(draft, reading =>
+    dispatch(insertReading(reading)).unwrap(),
+  );
+  const {discardGuard} = form;
+
+  return (
+    <Sheet label={TITLE} onRequestClose={discardGuard.requestClose}>
+      {discardGuard.isConfirming ? (
+        // Not a Dialog: iOS would have to dismiss two native modals at once.
+        <Confirmation
+          title="Discard this reading?"
+          message="The tempo and what you typed won't be saved."
+          {...discardGuard.confirmationProps}
+        />
+      ) : (
+        <ReadingForm
+          form={form}
+          header={<SaveHeader title={TITLE} reading={draft} />}
+          paddingHorizontal={SPACING.xl}>
+          <Button
+            label="Cancel"
+            variant="secondary"
+            onPress={discardGuard.closeScreen}
+          />
+          <Button label="Save" onPress={form.submitForm} />
+        </ReadingForm>
+      )}
+    </Sheet>
+  );
+}
