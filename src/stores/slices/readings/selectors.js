@@ -11,10 +11,14 @@ export const selectVisibleReadings = createSelector(
   (items, pendingDeletions) => items.filter(({id}) => !pendingDeletions[id]),
 );
 
+export const selectHasNoReadings = state =>
+  selectVisibleReadings(state).length === 0 &&
+  selectReadingsQuery(state).searchText.trim() === '';
+
 export const selectReadingById = (state, id) =>
   state.readings.items.find(item => item.id === id);
 
-/** Returns the tokens of the deletions that can be undone, oldest first. */
+/** Returns the tokens of the deletions that can be undone. */
 export const selectUndoTokens = createSelector(
   [selectPendingDeletions],
   pendingDeletions =>

@@ -1,7 +1,5 @@
 import {memo} from 'react';
-import {View, useWindowDimensions} from 'react-native';
-// Unlike React Native's Pressable, this one is cancelled by the swipe gesture.
-import {Pressable} from 'react-native-gesture-handler';
+import {Pressable, View, useWindowDimensions} from 'react-native';
 import {COLORS} from '../../../../constants/theme';
 import {formatBpm} from '../../../../utils/bpm';
 import {formatRelativeDate} from '../../../../utils/dates';
@@ -35,38 +33,41 @@ export const ReadingRow = memo(function ReadingRow({
 
   return (
     <SwipeToDelete onDelete={() => onDelete(id)}>
-      <Pressable
-        role="button"
-        // This Pressable does not map aria-label to the native prop.
-        accessibilityLabel={`${label} ${tempo} ${multiples}, ${date}`}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={handleAccessibilityAction}
-        onPress={() => onOpen(id)}>
-        {({pressed}) => (
-          <Card style={[styles.card, pressed && styles.pressed]}>
-            <View
-              style={[
-                styles.labelColumn,
-                {flexBasis: MIN_LABEL_WIDTH * fontScale},
-              ]}>
-              <Text variant="bodyStrong" style={styles.label}>
-                {label}
-              </Text>
-              <Text variant="caption" color={COLORS.textMuted}>
-                {date}
-              </Text>
-            </View>
-            <View style={styles.tempoColumn}>
-              <Text variant="figure" color={COLORS.peach}>
-                {tempo}
-              </Text>
-              <Text variant="caption" color={COLORS.textMuted}>
-                {multiples}
-              </Text>
-            </View>
-          </Card>
-        )}
-      </Pressable>
+      {isSwiping => (
+        // Gesture Handler's Pressable does not expose custom actions on iOS.
+        <Pressable
+          role="button"
+          disabled={isSwiping}
+          aria-label={`${label} ${tempo} ${multiples}, ${date}`}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={handleAccessibilityAction}
+          onPress={() => onOpen(id)}>
+          {({pressed}) => (
+            <Card style={[styles.card, pressed && styles.pressed]}>
+              <View
+                style={[
+                  styles.labelColumn,
+                  {flexBasis: MIN_LABEL_WIDTH * fontScale},
+                ]}>
+                <Text variant="bodyStrong" style={styles.label}>
+                  {label}
+                </Text>
+                <Text variant="caption" color={COLORS.textMuted}>
+                  {date}
+                </Text>
+              </View>
+              <View style={styles.tempoColumn}>
+                <Text variant="figure" color={COLORS.peach}>
+                  {tempo}
+                </Text>
+                <Text variant="caption" color={COLORS.textMuted}>
+                  {multiples}
+                </Text>
+              </View>
+            </Card>
+          )}
+        </Pressable>
+      )}
     </SwipeToDelete>
   );
 });

@@ -18,8 +18,9 @@ const PROJECTION_SECONDS = 0.05;
 const SLIDE_TIMING = {duration: 180};
 
 /**
- * Calls `onDelete` after a swipe to the left. The library's Swipeable creates
- * two gestures and three animated styles per row; this creates one of each.
+ * Calls `onDelete` after a swipe to the left. `children` is a function of
+ * `isSwiping`. The library's Swipeable mounts more slowly: it creates two
+ * gestures and three animated styles per row, and this creates one of each.
  */
 export function SwipeToDelete({onDelete, children}) {
   const [isSwiping, setIsSwiping] = useState(false);
@@ -65,7 +66,7 @@ export function SwipeToDelete({onDelete, children}) {
         </View>
       )}
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
-        <Animated.View style={slideStyle}>{children}</Animated.View>
+        <Animated.View style={slideStyle}>{children(isSwiping)}</Animated.View>
       </GestureDetector>
     </View>
   );
