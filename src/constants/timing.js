@@ -1,0 +1,1 @@
+export const FIRST_ESTIMATE_MS = 6000;
