@@ -83,7 +83,7 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['index.js', 'src/**'],
+      files: ['./index.js', 'src/**'],
       rules: {'no-restricted-globals': ['error', ...NETWORK_GLOBALS]},
     },
     {
