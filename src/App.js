@@ -1,4 +1,4 @@
-import {StatusBar, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
@@ -13,7 +13,6 @@ import {RootNavigator} from './navigator/RootNavigator';
 export function App({device}) {
   return (
     <GestureHandlerRootView style={styles.root}>
-      <StatusBar barStyle="light-content" />
       <SafeAreaProvider>
         <DeviceContext value={device}>
           <ErrorBoundary>

@@ -19,8 +19,8 @@ export function useTempoAnnouncement() {
     setAnnounced({status, bpm});
   }
 
-  const statusText = `Status: ${STATUS_LABELS[announced.status]}`;
+  const statusText = STATUS_LABELS[announced.status];
   return announced.bpm === null
     ? statusText
-    : `${formatBpm(announced.bpm)} BPM. ${statusText}`;
+    : `${statusText}, ${formatBpm(announced.bpm)} BPM`;
 }

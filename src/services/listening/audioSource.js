@@ -15,7 +15,7 @@
  * @param {number} sampleRate In Hz.
  */
 
-export const STALL_TIMEOUT_MS = 2000;
+const STALL_TIMEOUT_MS = 2000;
 
 /**
  * Adds a watchdog to `audioSource`: `onStall` is called when capture is on and

@@ -1,6 +1,6 @@
 import {createMonitoredCapture} from './audioSource';
 
-export const DEBOUNCE_MS = 300;
+const DEBOUNCE_MS = 300;
 
 export const MICROPHONE_STATE = {
   DENIED: 'denied',

@@ -28,7 +28,9 @@ export function addTrendPoint(trend, point) {
 }
 
 export const isTrendReady = trend =>
-  trend !== null && trend.estimateCount >= MIN_ESTIMATE_COUNT;
+  trend !== null &&
+  trend.estimateCount >= MIN_ESTIMATE_COUNT &&
+  trend.points.length > 1;
 
 /** Returns the change since the piece began, or 0 while it is within tolerance. */
 export function getDriftBpm({startBpm, points}) {

@@ -1,8 +1,6 @@
 import {Text as NativeText} from 'react-native';
-import {COLORS} from '../../../constants/theme';
+import {COLORS, MAX_FONT_SCALE} from '../../../constants/theme';
 import {styles} from './style';
-
-const MAX_FONT_SCALE = 2;
 
 export function Text({variant = 'body', color = COLORS.text, style, ...props}) {
   return (
