@@ -41,6 +41,7 @@ export function ReadingDetailScreen({route}) {
           paddingHorizontal={SPACING.lg}>
           <DeleteButton
             label="Delete"
+            icon="trash-can-outline"
             confirmation={{
               title: 'Delete this reading?',
               message: `“${reading.label}” will be deleted. This can't be undone.`,
@@ -58,7 +59,7 @@ export function ReadingDetailScreen({route}) {
       <Dialog
         isVisible={discardGuard.isConfirming}
         title="Discard changes?"
-        message="Your edits to this reading haven't been saved."
+        message="Your edits haven't been saved."
         {...discardGuard.confirmationProps}
       />
     </KeyboardAvoider>

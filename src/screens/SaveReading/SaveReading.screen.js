@@ -26,7 +26,7 @@ export function SaveReadingScreen({route}) {
         // Not a Dialog: iOS would have to dismiss two native modals at once.
         <Confirmation
           title="Discard this reading?"
-          message="The tempo and what you typed won't be saved."
+          message="The tempo and your text will be lost."
           {...discardGuard.confirmationProps}
         />
       ) : (

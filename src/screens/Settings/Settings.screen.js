@@ -20,7 +20,7 @@ const BPM_RANGE_OPTIONS = Object.entries(BPM_RANGES).map(
 
 const DELETE_ALL_CONFIRMATION = {
   title: 'Delete all saved readings?',
-  message: "Every reading on this phone will be deleted. This can't be undone.",
+  message: "This can't be undone.",
   confirmLabel: 'Delete all',
 };
 

@@ -6,7 +6,7 @@ import {Dialog} from '../Dialog';
  * Calls `onDelete` after the user confirms in a dialog.
  * `confirmation` is {title, message, confirmLabel}.
  */
-export function DeleteButton({label, confirmation, onDelete}) {
+export function DeleteButton({label, icon, confirmation, onDelete}) {
   const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmDeletion() {
@@ -18,7 +18,7 @@ export function DeleteButton({label, confirmation, onDelete}) {
     <>
       <Button
         label={label}
-        icon="trash-can-outline"
+        icon={icon}
         variant="danger"
         onPress={() => setIsConfirming(true)}
       />

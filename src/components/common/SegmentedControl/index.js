@@ -3,6 +3,9 @@ import {COLORS} from '../../../constants/theme';
 import {Text} from '../Text';
 import {styles} from './style';
 
+// Three segments must fit side by side on a 320-point screen.
+const MAX_LABEL_FONT_SCALE = 1.5;
+
 /** `options` is an array of {value, label}. */
 export function SegmentedControl({label, options, value, onChange}) {
   return (
@@ -23,6 +26,7 @@ export function SegmentedControl({label, options, value, onChange}) {
             ]}>
             <Text
               variant="smallStrong"
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
               color={isSelected ? COLORS.textOnAccent : COLORS.textMuted}>
               {option.label}
             </Text>

@@ -1,17 +1,23 @@
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import {COLORS, SPACING} from '../../../constants/theme';
+import {COLORS} from '../../../constants/theme';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
 import {styles} from './style';
+
+// Below the header, so that a toast does not cover the title or Back button.
+const TOP_OFFSET = 78;
 
 function ToastContent({text1: message, isVisible, icon, iconColor}) {
   // The library keeps a hidden toast mounted, where a screen reader finds it.
   return (
     <View aria-hidden={!isVisible} style={styles.toast}>
       <Icon name={icon} size={20} color={iconColor} />
-      <Text variant="bodyStrong" style={styles.message}>
+      <Text
+        variant="bodyStrong"
+        color={COLORS.textOnAccent}
+        style={styles.message}>
         {message}
       </Text>
     </View>
@@ -20,10 +26,18 @@ function ToastContent({text1: message, isVisible, icon, iconColor}) {
 
 const TOAST_CONFIG = {
   success: props => (
-    <ToastContent {...props} icon="check-circle" iconColor={COLORS.greenText} />
+    <ToastContent
+      {...props}
+      icon="check-circle"
+      iconColor={COLORS.textOnAccent}
+    />
   ),
   error: props => (
-    <ToastContent {...props} icon="alert-circle" iconColor={COLORS.redText} />
+    <ToastContent
+      {...props}
+      icon="alert-circle"
+      iconColor={COLORS.redSurface}
+    />
   ),
 };
 
@@ -34,7 +48,7 @@ export function ToastHost() {
     <Toast
       config={TOAST_CONFIG}
       swipeable={false}
-      topOffset={insets.top + SPACING.md}
+      topOffset={insets.top + TOP_OFFSET}
     />
   );
 }

@@ -10,7 +10,7 @@ export const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: 11,
     borderRadius: RADII.sheet,
-    backgroundColor: COLORS.surfaceHighest,
+    backgroundColor: COLORS.text,
     boxShadow: `0 6px 20px ${COLORS.scrim}`,
     pointerEvents: 'none',
   },

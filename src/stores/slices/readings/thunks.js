@@ -18,10 +18,10 @@ export const loadReadings = createAsyncThunk(
   },
 );
 
-export const loadNextPage = () => (dispatch, getState) => {
+export const loadNextPage = () => async (dispatch, getState) => {
   const {query, nextCursor, activeRequestId} = getState().readings;
   if (nextCursor !== null && activeRequestId === null) {
-    dispatch(loadReadings({...query, cursor: nextCursor}));
+    await dispatch(loadReadings({...query, cursor: nextCursor}));
   }
 };
 

@@ -6,7 +6,7 @@ export function NoMatches({searchText}) {
   return (
     <Notice
       icon="magnify"
-      message={`No readings match “${searchText.trim()}”. Try another word.`}
+      message={`No readings match “${searchText.trim()}”.\nTry another word.`}
     />
   );
 }

@@ -30,13 +30,12 @@ export function ReadingSummary({reading}) {
         <Text variant="overline" color={COLORS.accent}>
           BPM
         </Text>
-        <Text
-          variant="caption"
-          color={COLORS.textMuted}
-          style={styles.metadata}>
-          <ConfidenceText confidence={confidence} /> ·{' '}
-          {formatDateTime(createdAt)}
-        </Text>
+        <View style={styles.metadata}>
+          <ConfidenceText confidence={confidence} />
+          <Text variant="caption" color={COLORS.textMuted}>
+            {formatDateTime(createdAt)}
+          </Text>
+        </View>
       </View>
       <View style={styles.tiles}>
         {TEMPO_MULTIPLES.map(({caption, spokenCaption, factor}) => {

@@ -4,7 +4,13 @@ import {SPACING} from '../../../../constants/theme';
 export const styles = StyleSheet.create({
   summary: {gap: SPACING.xl, paddingTop: SPACING.lg},
   tempo: {alignItems: 'center'},
-  metadata: {marginTop: SPACING.sm, textAlign: 'center'},
+  metadata: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.md,
+    marginTop: SPACING.sm,
+  },
   tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md},
   tile: {
     flexGrow: 1,

@@ -12,6 +12,7 @@ const SORT_OPTIONS = [
 ];
 
 export function ReadingsToolbar({query, onChange}) {
+  const hasSearchText = query.searchText !== '';
   return (
     <View style={styles.toolbar}>
       <View style={styles.search}>
@@ -23,12 +24,12 @@ export function ReadingsToolbar({query, onChange}) {
           autoCorrect={false}
           enterKeyHint="search"
           onChangeText={searchText => onChange({searchText})}
-          style={styles.searchInput}
+          style={[styles.searchInput, hasSearchText && styles.clearableInput]}
         />
         <View style={styles.searchIcon}>
           <Icon name="magnify" color={COLORS.textMuted} />
         </View>
-        {query.searchText !== '' && (
+        {hasSearchText && (
           <Pressable
             role="button"
             aria-label="Clear search"
