@@ -8,28 +8,37 @@ const UNTRANSPILED_PACKAGES = [
   'react-redux',
 ];
 
-const NODE_TEST_DIRECTORIES = '{analysis,project,services}';
+const NODE_TEST_DIRECTORIES = ['analysis', 'project', 'services'].map(
+  name => `<rootDir>/test/${name}/`,
+);
+
+const APP_PROJECT = {
+  displayName: 'app',
+  preset: '@react-native/jest-preset',
+  testMatch: ['<rootDir>/test/**/*.test.js'],
+  testPathIgnorePatterns: NODE_TEST_DIRECTORIES,
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setupJest.js'],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
+  ],
+};
 
 module.exports = {
   testTimeout: 60000,
   projects: [
     {
       displayName: 'node',
-      testMatch: [`<rootDir>/test/${NODE_TEST_DIRECTORIES}/**/*.test.js`],
+      testMatch: NODE_TEST_DIRECTORIES.map(path => `${path}**/*.test.js`),
     },
+    APP_PROJECT,
     {
-      displayName: 'app',
-      preset: '@react-native/jest-preset',
-      testMatch: [
-        '<rootDir>/test/**/*.test.js',
-        `!<rootDir>/test/${NODE_TEST_DIRECTORIES}/**`,
-      ],
-      resolver: 'react-native-reanimated/jest/resolver',
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
-      setupFilesAfterEnv: ['<rootDir>/test/support/setupJest.js'],
-      transformIgnorePatterns: [
-        `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
-      ],
+      // The preset resolves modules as iOS. The device tests also run as Android.
+      ...APP_PROJECT,
+      displayName: 'android',
+      testMatch: ['<rootDir>/test/device/**/*.test.js'],
+      haste: {defaultPlatform: 'android', platforms: ['android', 'native']},
     },
   ],
 };
