@@ -9,9 +9,10 @@ import {CLUSTER_SIZE, createSparks} from './sparkShapes';
 
 const STREAK_COLORS = [COLORS.orange, COLORS.pink, COLORS.accent];
 const HEAD_STOPS = [
-  [0.14, COLORS.text],
-  [0.26, COLORS.peach, 0.75],
-  [0.5, COLORS.accent, 0.24],
+  [0.1, COLORS.text],
+  [0.24, COLORS.peach],
+  [0.36, COLORS.accent, 0.55],
+  [0.6, COLORS.orange, 0.2],
   [1, COLORS.orange, 0],
 ];
 
@@ -34,7 +35,7 @@ export function SparkCluster({clock, layout, clusterIndex}) {
       <Circle
         cx={brightSpark.x}
         cy={brightSpark.y}
-        r={getRandomBetween(5, 14, clusterIndex, 14)}
+        r={getRandomBetween(7, 14, clusterIndex, 14)}
         fill={headGradient.url}
       />
     </Sprite>

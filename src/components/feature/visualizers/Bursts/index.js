@@ -2,6 +2,7 @@ import {COLORS} from '../../../../constants/theme';
 import {BeatGlow} from '../BeatGlow';
 import {ReadoutBacking} from '../ReadoutBacking';
 import {createRange} from '../range';
+import {Embers} from './Embers';
 import {SparkCluster} from './SparkCluster';
 import {CLUSTER_COUNT} from './clusterMotion';
 
@@ -13,7 +14,7 @@ export function Bursts({clock, layout}) {
       <BeatGlow
         clock={clock}
         color={COLORS.pink}
-        baseOpacity={0.2}
+        baseOpacity={0.14}
         flashOpacity={0.1}
         x={centerX}
         y={centerY}
@@ -23,13 +24,14 @@ export function Bursts({clock, layout}) {
       <BeatGlow
         clock={clock}
         color={COLORS.orange}
-        baseOpacity={0.08}
+        baseOpacity={0.02}
         flashOpacity={0.55}
         x={centerX}
         y={centerY}
         radiusX={1.7 * radius}
         radiusY={1.8 * radius}
       />
+      <Embers clock={clock} layout={layout} />
       {createRange(CLUSTER_COUNT).map(clusterIndex => (
         <SparkCluster
           key={clusterIndex}

@@ -25,7 +25,7 @@ export function createSparks(clusterIndex) {
     const y =
       SPREAD * ((laneIndex + getRandom(seed, 11)) / SPARKS_PER_CLUSTER - 0.5);
     const length = getRandomBetween(10, 36, seed, 12);
-    const headRadius = getRandomBetween(0.6, 1.5, seed, 13);
+    const headRadius = getRandomBetween(0.7, 1.7, seed, 13);
     return {x, y, path: buildStreakPath(x, y, length, headRadius)};
   });
 }

@@ -11,7 +11,6 @@ import {useRadialGradient} from '../gradients';
 import {buildFacetPaths} from './ballGeometry';
 import {getRotation} from './rotation';
 
-const GAP_RATIO = 0.018;
 const SHADING_STOPS = [
   [0, COLORS.text, 0.25],
   [0.35, COLORS.text, 0],
@@ -20,7 +19,7 @@ const SHADING_STOPS = [
 ];
 const SHADING_GEOMETRY = {cx: '36%', cy: '34%', fx: '36%', fy: '34%', r: '72%'};
 
-function Facets({paths, paletteIndex, gapWidth}) {
+function Facets({paths, paletteIndex}) {
   const animatedProps = useAnimatedProps(() => ({
     d: paths.get()[paletteIndex],
   }));
@@ -29,9 +28,6 @@ function Facets({paths, paletteIndex, gapWidth}) {
     <AnimatedPath
       animatedProps={animatedProps}
       fill={MIRROR_COLORS[paletteIndex]}
-      stroke={COLORS.background}
-      strokeWidth={gapWidth}
-      strokeLinejoin="bevel"
     />
   );
 }
@@ -59,12 +55,7 @@ export function Ball({clock, ball}) {
       <Sprite {...frame} style={animatedStyle}>
         <Circle r={radius} fill={COLORS.background} />
         {MIRROR_COLORS.map((color, paletteIndex) => (
-          <Facets
-            key={color}
-            paths={paths}
-            paletteIndex={paletteIndex}
-            gapWidth={GAP_RATIO * radius}
-          />
+          <Facets key={color} paths={paths} paletteIndex={paletteIndex} />
         ))}
       </Sprite>
       <Sprite {...frame}>

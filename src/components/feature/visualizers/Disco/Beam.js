@@ -15,19 +15,20 @@ const STOPS = [
 /** The ray from the ball to one spot of `column`. */
 export function Beam({clock, ball, column}) {
   const {index, wallDistance} = column;
-  const {y: spotY, radius: spotRadius} = column.beamSpot;
+  const {x: spotX, y: spotY, radius: spotRadius} = column.beamSpot;
   const gradient = useLinearGradient(STOPS);
 
   const animatedStyle = useAnimatedStyle(() => {
     const {intensity, flash} = clock.get();
-    const {x, stretch, edgeFade} = projectColumn(
+    const {columnX, stretch, edgeFade} = projectColumn(
       clock.get(),
       index,
       wallDistance,
     );
+    const x = columnX + spotX * stretch * stretch;
     const y = spotY * stretch;
     return {
-      opacity: intensity * edgeFade * (0.16 + 0.3 * flash),
+      opacity: intensity * edgeFade * (0.2 + 0.35 * flash),
       transform: [
         {translateX: x / 2},
         {translateY: y / 2},

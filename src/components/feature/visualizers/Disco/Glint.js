@@ -6,11 +6,13 @@ import {getGlowStops, useRadialGradient} from '../gradients';
 import {getRandom, getRandomBetween} from '../random';
 
 // The radius of each glint at its peak, relative to the ball's.
-const SIZE_RATIOS = [0.72, 0.42, 0.3];
+const SIZE_RATIOS = [0.85, 0.5, 0.36];
 export const GLINT_COUNT = SIZE_RATIOS.length;
 
+const TWIST_DEGREES = 30;
 const STAR_RADIUS = 40;
-const STAR_PATH = 'M0 -40Q2 -2 40 0Q2 2 0 40Q-2 2 -40 0Q-2 -2 0 -40Z';
+const STAR_PATH =
+  'M0 -40C1 -2 2 -1 40 0C2 1 1 2 0 40C-1 2 -2 1 -40 0C-2 -1 -1 -2 0 -40Z';
 const HALO_STOPS = getGlowStops(COLORS.text);
 
 /** A star that appears on another part of the ball on each beat. */
@@ -24,13 +26,13 @@ export function Glint({clock, ball, glintIndex}) {
     const angle =
       2 * Math.PI * (getRandom(beatCount, 30) + glintIndex / GLINT_COUNT);
     const distance =
-      radius * getRandomBetween(0.35, 0.85, beatCount, 31 + glintIndex);
+      radius * getRandomBetween(0.5, 0.92, beatCount, 31 + glintIndex);
     return {
       opacity: Math.sqrt(intensity),
       transform: [
         {translateX: distance * Math.cos(angle)},
         {translateY: distance * Math.sin(angle)},
-        {rotate: `${30 * (2 - pulse) + 60}deg`},
+        {rotate: `${TWIST_DEGREES * (1 - pulse)}deg`},
         {scale: peakScale * pulse ** 0.7},
       ],
     };

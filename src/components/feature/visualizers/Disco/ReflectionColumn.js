@@ -5,11 +5,14 @@ import {Sprite} from '../Sprite';
 import {useRadialGradient} from '../gradients';
 import {projectColumn} from './reflectionGeometry';
 
+// The spots are soft, so their bitmap needs only half the resolution.
+const UPSCALE = 2;
+
 const getSpotStops = color => [
   [0.3, color, 1],
   [0.48, color, 0.7],
-  [0.66, color, 0.2],
-  [1, color, 0],
+  [0.66, COLORS.accent, 0.22],
+  [1, COLORS.accent, 0],
 ];
 
 export function ReflectionColumn({clock, ball, column}) {
@@ -22,19 +25,19 @@ export function ReflectionColumn({clock, ball, column}) {
 
   const animatedStyle = useAnimatedStyle(() => {
     const {intensity, flash} = clock.get();
-    const {x, stretch, edgeFade} = projectColumn(
+    const {columnX, stretch, edgeFade} = projectColumn(
       clock.get(),
       index,
       wallDistance,
     );
     return {
-      opacity: intensity * edgeFade * (0.55 + 0.45 * flash),
+      opacity: intensity * edgeFade * (0.65 + 0.35 * flash),
       transform: [
-        {translateX: x},
+        {translateX: columnX},
         // Moves the origin of the scaling to the height of the ball.
         {translateY: centerOffsetY * (stretch - 1)},
-        {scaleX: stretch * stretch},
-        {scaleY: stretch},
+        {scaleX: UPSCALE * stretch * stretch},
+        {scaleY: UPSCALE * stretch},
       ],
     };
   });
@@ -43,8 +46,9 @@ export function ReflectionColumn({clock, ball, column}) {
     <Sprite
       x={ball.x}
       y={height / 2}
-      width={width}
-      height={height}
+      width={width / UPSCALE}
+      height={height / UPSCALE}
+      unitsPerPoint={UPSCALE}
       style={animatedStyle}>
       <Defs>
         {plainGradient.definition}
@@ -53,6 +57,7 @@ export function ReflectionColumn({clock, ball, column}) {
       {spots.map(spot => (
         <Circle
           key={spot.y}
+          cx={spot.x}
           cy={spot.y - centerOffsetY}
           r={spot.radius}
           fill={spot.isTinted ? tintedGradient.url : plainGradient.url}

@@ -1,9 +1,14 @@
 import {getRandom} from '../random';
 import {createRange} from '../range';
 
-const ROW_COUNT = 11;
-const COLUMN_COUNT = 24;
+const ROW_COUNT = 13;
+const ROW_ANGLE = Math.PI / ROW_COUNT;
+const COLUMN_COUNT = 28;
 const COLUMN_ANGLE = (2 * Math.PI) / COLUMN_COUNT;
+// Facets are inset to leave gaps, which costs far less than stroking them.
+const FACET_HALF_SIZE = 0.46;
+// Facets that face the viewer less than this are too thin to see.
+const MIN_NORMAL_Z = 0.12;
 // The ball is seen from slightly below, which curves its rows.
 const TILT = 0.24;
 const TILT_SINE = Math.sin(TILT);
@@ -11,87 +16,88 @@ const TILT_COSINE = Math.cos(TILT);
 // The unit normal of the brightest facet: x right, y down, z toward the viewer.
 const LIGHT = {x: -0.38, y: -0.4, z: 0.83};
 
-// The indices into the ball's palette: a ramp from dark to bright, then tints.
+// MIRROR_COLORS lists the shades from dark to bright, then the tints.
 const SHADE_COUNT = 5;
 const TINT_COUNT = 2;
-const TINTED_FRACTION = 0.3;
+const TINTED_FRACTION = 0.28;
 
-/** Returns the circle of latitude `row` rows below the top of a unit sphere. */
-function getParallel(row) {
-  const polarAngle = (Math.PI * row) / ROW_COUNT;
-  return {y: -Math.cos(polarAngle), radius: Math.sin(polarAngle)};
+/** Returns the circle of latitude `rowPosition` rows below the top of a unit sphere. */
+function getParallel(rowPosition) {
+  const height = -Math.cos(ROW_ANGLE * rowPosition);
+  const radius = Math.sin(ROW_ANGLE * rowPosition);
+  return {
+    centerY: height * TILT_COSINE,
+    centerZ: height * TILT_SINE,
+    radiusX: radius,
+    radiusY: -radius * TILT_SINE,
+    radiusZ: radius * TILT_COSINE,
+  };
 }
 
 function createFacet(seed) {
   const isTinted = getRandom(seed, 20) < TINTED_FRACTION;
+  const tintIndex = SHADE_COUNT + Math.floor(TINT_COUNT * getRandom(seed, 21));
   return {
-    tintIndex: isTinted
-      ? SHADE_COUNT + Math.floor(TINT_COUNT * getRandom(seed, 21))
-      : null,
+    tintIndex: isTinted ? tintIndex : null,
     reflectance: getRandom(seed, 22),
   };
 }
 
-const EDGES = createRange(ROW_COUNT + 1).map(getParallel);
-const ROWS = createRange(ROW_COUNT).map(row => ({
-  ...getParallel(row + 0.5),
-  facets: createRange(COLUMN_COUNT).map(column =>
-    createFacet(row * COLUMN_COUNT + column),
+const ROWS = createRange(ROW_COUNT).map(rowIndex => ({
+  top: getParallel(rowIndex + 0.5 - FACET_HALF_SIZE),
+  middle: getParallel(rowIndex + 0.5),
+  bottom: getParallel(rowIndex + 0.5 + FACET_HALF_SIZE),
+  facets: createRange(COLUMN_COUNT).map(columnIndex =>
+    createFacet(rowIndex * COLUMN_COUNT + columnIndex),
   ),
 }));
 
-/** Returns the projected "x y " of each vertex on the meridian at `longitude`. */
-function projectMeridian(longitude, radius) {
+function getMeridian(longitude) {
   'worklet';
-  const scaleX = radius * Math.sin(longitude);
-  const depthToY = radius * Math.cos(longitude) * TILT_SINE;
-  return EDGES.map(edge => {
-    const x = Math.round(edge.radius * scaleX);
-    const y = Math.round(
-      radius * edge.y * TILT_COSINE - edge.radius * depthToY,
-    );
-    return `${x} ${y} `;
-  });
+  return {sine: Math.sin(longitude), cosine: Math.cos(longitude)};
 }
 
-function getPaletteIndex(facet, illumination) {
+function formatVertex(parallel, meridian, radius) {
   'worklet';
-  const brightness =
-    0.55 * facet.reflectance + 0.6 * Math.max(0, illumination) ** 3;
-  const shadeIndex = Math.min(
-    SHADE_COUNT - 1,
-    Math.floor(brightness * (SHADE_COUNT - 0.5)),
-  );
-  return facet.tintIndex ?? shadeIndex;
+  const x = parallel.radiusX * meridian.sine;
+  const y = parallel.centerY + parallel.radiusY * meridian.cosine;
+  return ` ${Math.round(radius * x)} ${Math.round(radius * y)}`;
 }
 
-/** Returns one path for each palette colour, holding its visible facets. */
+function getShadeIndex(reflectance, illumination) {
+  'worklet';
+  const brightness = 0.55 * reflectance + 0.5 * Math.max(0, illumination) ** 2;
+  return Math.min(SHADE_COUNT - 1, Math.floor(brightness * SHADE_COUNT));
+}
+
+/** Returns one path for each of MIRROR_COLORS, holding its visible facets. */
 export function buildFacetPaths(rotation, radius) {
   'worklet';
   const paths = new Array(SHADE_COUNT + TINT_COUNT).fill('');
-  let left = projectMeridian(rotation, radius);
-  for (let column = 0; column < COLUMN_COUNT; column++) {
-    const right = projectMeridian(
-      rotation + (column + 1) * COLUMN_ANGLE,
-      radius,
-    );
-    const longitude = rotation + (column + 0.5) * COLUMN_ANGLE;
-    const sine = Math.sin(longitude);
-    const cosine = Math.cos(longitude);
-    for (let index = 0; index < ROW_COUNT; index++) {
-      const row = ROWS[index];
-      const depth = row.radius * cosine;
-      const normalZ = depth * TILT_COSINE + row.y * TILT_SINE;
-      if (normalZ > 0) {
-        const normalX = row.radius * sine;
-        const normalY = row.y * TILT_COSINE - depth * TILT_SINE;
+  for (let columnIndex = 0; columnIndex < COLUMN_COUNT; columnIndex++) {
+    const longitude = rotation + columnIndex * COLUMN_ANGLE;
+    const {sine, cosine} = getMeridian(longitude);
+    const left = getMeridian(longitude - FACET_HALF_SIZE * COLUMN_ANGLE);
+    const right = getMeridian(longitude + FACET_HALF_SIZE * COLUMN_ANGLE);
+    for (let rowIndex = 0; rowIndex < ROW_COUNT; rowIndex++) {
+      const {top, middle, bottom, facets} = ROWS[rowIndex];
+      const normalZ = middle.centerZ + middle.radiusZ * cosine;
+      if (normalZ >= MIN_NORMAL_Z) {
         const illumination =
-          normalX * LIGHT.x + normalY * LIGHT.y + normalZ * LIGHT.z;
-        paths[getPaletteIndex(row.facets[column], illumination)] +=
-          `M${left[index]}L${right[index]}${right[index + 1]}${left[index + 1]}Z`;
+          LIGHT.x * middle.radiusX * sine +
+          LIGHT.y * (middle.centerY + middle.radiusY * cosine) +
+          LIGHT.z * normalZ;
+        const {tintIndex, reflectance} = facets[columnIndex];
+        paths[tintIndex ?? getShadeIndex(reflectance, illumination)] +=
+          'M' +
+          formatVertex(top, left, radius) +
+          'L' +
+          formatVertex(top, right, radius) +
+          formatVertex(bottom, right, radius) +
+          formatVertex(bottom, left, radius) +
+          'Z';
       }
     }
-    left = right;
   }
   return paths;
 }

@@ -12,7 +12,7 @@ import {createColumns} from './reflectionGeometry';
 import {styles} from './style';
 
 const MIN_BALL_RADIUS = 32;
-const MAX_BALL_RADIUS = 96;
+const MAX_BALL_RATIO = 0.45;
 
 /** The ball hangs above the readout; on a short screen it rises into the header. */
 function getBallGeometry(layout) {
@@ -20,9 +20,13 @@ function getBallGeometry(layout) {
   const availableRadius = (bottom - layout.top + SPACING.lg) / 2;
   const radius = Math.max(
     MIN_BALL_RADIUS,
-    Math.min(availableRadius, MAX_BALL_RADIUS),
+    Math.min(availableRadius, MAX_BALL_RATIO * layout.radius),
   );
-  return {x: layout.centerX, y: bottom - radius, radius};
+  return {
+    x: layout.centerX,
+    y: bottom - Math.max(radius, availableRadius),
+    radius,
+  };
 }
 
 export function Disco({clock, layout}) {

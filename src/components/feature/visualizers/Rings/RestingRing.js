@@ -1,14 +1,13 @@
 import {useAnimatedStyle} from 'react-native-reanimated';
 import {COLORS} from '../../../../constants/theme';
 import {Outline} from '../Outline';
+import {getRestingOpacity} from '../opacity';
 
 /** Replaces the spreading rings at rest and with reduce motion. */
 export function RestingRing({clock, layout, radiusRatio}) {
-  const animatedStyle = useAnimatedStyle(() => {
-    const {intensity, motion, flash} = clock.get();
-    const brightness = intensity * (0.7 + 0.3 * flash);
-    return {opacity: ((1 - motion) * brightness) / radiusRatio ** 2};
-  });
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: getRestingOpacity(clock.get()) / radiusRatio ** 2,
+  }));
 
   return (
     <Outline

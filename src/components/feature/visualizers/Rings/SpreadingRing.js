@@ -1,44 +1,38 @@
 import {useAnimatedStyle} from 'react-native-reanimated';
-import {
-  RECENT_BEAT_COUNT,
-  findSlotBeat,
-} from '../../../../services/beat/beatClock';
-import {Ring} from '../Ring';
+import {findSlotBeat} from '../../../../services/beat/beatClock';
+import {getEmittedOpacity} from '../opacity';
 
-const LIFETIME_BEATS = 4;
-const STROKE_RATIO = 0.016;
-const DEGREES_PER_BEAT = 45;
+const BEATS_TO_CORNER = 3.6;
 
-export function SpreadingRing({clock, layout, slotIndex}) {
-  const {centerX, centerY, bottom, radius} = layout;
-  const cornerDistance = Math.hypot(
-    centerX,
-    Math.max(centerY, bottom - centerY),
-  );
-  const finalScale = (1.1 * cornerDistance) / radius;
+/**
+ * Draws `Shape` for every `slotCount`-th beat, growing from the readout's
+ * circle and fading over `lifetimeBeats`.
+ */
+export function SpreadingRing({
+  Shape,
+  clock,
+  layout,
+  slotIndex,
+  slotCount,
+  lifetimeBeats,
+  ...shapeProps
+}) {
+  const cornerScale =
+    Math.hypot(layout.centerX, layout.centerY) / layout.radius;
 
   const animatedStyle = useAnimatedStyle(() => {
-    const {intensity, motion, progress} = clock.get();
-    const beat = findSlotBeat(clock.get(), slotIndex, RECENT_BEAT_COUNT);
-    const age = beat ? (progress - beat.startProgress) / LIFETIME_BEATS : 1;
-    if (age >= 1) {
+    const {motion, progress} = clock.get();
+    const beat = findSlotBeat(clock.get(), slotIndex, slotCount);
+    const ageBeats = beat ? progress - beat.startProgress : Infinity;
+    if (ageBeats >= lifetimeBeats || motion === 0) {
       return {opacity: 0};
     }
+    const fade = 1 - (ageBeats / lifetimeBeats) ** 1.5;
     return {
-      opacity:
-        intensity * motion * Math.sqrt(beat.brightness) * (1 - age) ** 1.5,
-      transform: [
-        {scale: finalScale ** age},
-        {rotate: `${DEGREES_PER_BEAT * beat.index}deg`},
-      ],
+      opacity: getEmittedOpacity(clock.get(), beat) * fade,
+      transform: [{scale: cornerScale ** (ageBeats / BEATS_TO_CORNER)}],
     };
   });
 
-  return (
-    <Ring
-      layout={layout}
-      strokeWidth={STROKE_RATIO * radius}
-      style={animatedStyle}
-    />
-  );
+  return <Shape {...shapeProps} layout={layout} style={animatedStyle} />;
 }

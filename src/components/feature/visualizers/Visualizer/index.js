@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {STATUS} from '../../../../constants/status';
 import {useBeatClock} from '../../../../hooks/useBeatClock';
@@ -54,7 +54,7 @@ export const Visualizer = memo(function VisualizerSurface({
       key={surfaceKey}
       testID={`visualizer-${id}`}
       aria-hidden
-      style={styles.surface}>
+      style={[StyleSheet.absoluteFill, styles.surface]}>
       <Scene clock={clock} layout={layout} isActive={isActive} />
     </View>
   );

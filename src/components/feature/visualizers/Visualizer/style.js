@@ -1,9 +1,5 @@
 import {StyleSheet} from 'react-native';
 
 export const styles = StyleSheet.create({
-  surface: {
-    ...StyleSheet.absoluteFill,
-    overflow: 'hidden',
-    pointerEvents: 'none',
-  },
+  surface: {overflow: 'hidden', pointerEvents: 'none'},
 });

@@ -14,6 +14,17 @@ const EASING = {count: POINT_COUNT, riseMs: 70, fallMs: 70};
 const LINE_WIDTH = 2 * PATH_UNITS_PER_POINT;
 const HALO_WIDTH = 7 * PATH_UNITS_PER_POINT;
 const BEAT_LIFT = 0.25;
+// One path is drawn three times: mirrored, as a halo and as the line itself.
+const TRACES = [
+  {
+    stroke: COLORS.pink,
+    strokeOpacity: 0.5,
+    strokeWidth: LINE_WIDTH,
+    transform: 'scale(1 -0.55)',
+  },
+  {stroke: COLORS.orange, strokeOpacity: 0.3, strokeWidth: HALO_WIDTH},
+  {stroke: COLORS.peach, strokeWidth: LINE_WIDTH},
+];
 
 export function Waveform({clock, isActive, ...frame}) {
   const width = frame.width * PATH_UNITS_PER_POINT;
@@ -28,21 +39,15 @@ export function Waveform({clock, isActive, ...frame}) {
 
   return (
     <Sprite {...frame} unitsPerPoint={PATH_UNITS_PER_POINT}>
-      <AnimatedPath
-        animatedProps={animatedProps}
-        fill="none"
-        stroke={COLORS.orange}
-        strokeOpacity={0.3}
-        strokeWidth={HALO_WIDTH}
-        strokeLinejoin="round"
-      />
-      <AnimatedPath
-        animatedProps={animatedProps}
-        fill="none"
-        stroke={COLORS.peach}
-        strokeWidth={LINE_WIDTH}
-        strokeLinejoin="round"
-      />
+      {TRACES.map(trace => (
+        <AnimatedPath
+          key={trace.stroke}
+          {...trace}
+          animatedProps={animatedProps}
+          fill="none"
+          strokeLinejoin="round"
+        />
+      ))}
     </Sprite>
   );
 }

@@ -1,11 +1,14 @@
 export const BAR_COUNT = 64;
 
 // The detector's levels are linear in decibels, which looks flat without this.
-const CONTRAST_EXPONENT = 1.7;
-const LEVEL_GAIN = 1.3;
+const CONTRAST_EXPONENT = 2;
+// Music has less energy in its upper bands, so the gain rises with the index.
+const GAIN_PER_BAR = 0.014;
 
 export const selectBarLevels = ({spectrum}) =>
-  spectrum.map(level => Math.min(1, LEVEL_GAIN * level ** CONTRAST_EXPONENT));
+  spectrum.map((level, index) =>
+    Math.min(1, (1 + GAIN_PER_BAR * index) * level ** CONTRAST_EXPONENT),
+  );
 
 /** Returns the path commands that precede each bar's height. */
 export function createBarPrefixes(barPitch, baselineY) {

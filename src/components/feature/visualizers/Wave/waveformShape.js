@@ -3,11 +3,16 @@ import {createRange} from '../range';
 export const POINT_COUNT = 64;
 
 const SAMPLES_PER_POINT = 6;
-// Maps the auto gain's target level to about two thirds of the height.
-const AMPLITUDE_GAIN = 9;
+// A low shelf below about 300 Hz. A bass cycle is longer than the waveform and
+// would otherwise bend the whole line into one arc.
+const BASS_SMOOTHING = 0.22;
+const BASS_ATTENUATION = 0.85;
+// Maps the auto gain's target level to most of the height.
+const AMPLITUDE_GAIN = 18;
+const MIN_PEAK = 1e-6;
 // Pins both ends of the line to its axis.
 const TAPER = createRange(POINT_COUNT).map(
-  index => Math.sin((Math.PI * index) / (POINT_COUNT - 1)) ** 1.5,
+  index => Math.sin((Math.PI * index) / (POINT_COUNT - 1)) ** 1.2,
 );
 
 function downsample(samples) {
@@ -22,6 +27,14 @@ function downsample(samples) {
     points[index] = sum / SAMPLES_PER_POINT;
   }
   return points;
+}
+
+function attenuateBass(points) {
+  let bass = points[0];
+  return points.map(point => {
+    bass += BASS_SMOOTHING * (point - bass);
+    return point - BASS_ATTENUATION * bass;
+  });
 }
 
 function findBestAlignment(points, previousPoints) {
@@ -47,7 +60,7 @@ function findBestAlignment(points, previousPoints) {
  * `previousPoints`. Like an oscilloscope's trigger, this holds a note still.
  */
 export function selectWaveformPoints({waveform}, previousPoints) {
-  const points = downsample(waveform);
+  const points = attenuateBass(downsample(waveform));
   const {startIndex, correlation} = findBestAlignment(
     points,
     previousPoints ?? points,
@@ -62,13 +75,14 @@ export function selectWaveformPoints({waveform}, previousPoints) {
 export function buildWaveformPath(points, width, amplitude) {
   'worklet';
   const halfStep = Math.ceil(width / (POINT_COUNT - 2) / 2);
+  // Compressing the peak, not each point, keeps loud shapes from turning square.
+  const peak = Math.max(MIN_PEAK, ...points.map(Math.abs));
+  const scaleY = (amplitude * Math.tanh(AMPLITUDE_GAIN * peak)) / peak;
   let controlX = -halfStep * (POINT_COUNT - 1);
   let controlY = 0;
   let path = `M${controlX} 0`;
   for (let index = 1; index < POINT_COUNT; index++) {
-    const nextY = Math.round(
-      amplitude * TAPER[index] * Math.tanh(AMPLITUDE_GAIN * points[index]),
-    );
+    const nextY = Math.round(scaleY * TAPER[index] * points[index]);
     const midpointY = Math.round((controlY + nextY) / 2);
     path += `Q${controlX} ${controlY} ${controlX + halfStep} ${midpointY}`;
     controlX += 2 * halfStep;
