@@ -1,5 +1,3 @@
-import captureProcessorUrl from './captureProcessor.js?url';
-
 // Each of these voice filters would suppress or distort music.
 const CONSTRAINTS = {
   audio: {
@@ -8,6 +6,9 @@ const CONSTRAINTS = {
     autoGainControl: false,
   },
 };
+
+// Frames last 10 ms, so a busy page loses no audio for up to 2 s.
+const MAX_BUFFERED_FRAMES = 200;
 
 export const openMicrophoneStream = () =>
   navigator.mediaDevices.getUserMedia(CONSTRAINTS);
@@ -20,32 +21,43 @@ export async function detectMicrophone() {
   return devices.some(({kind}) => kind === 'audioinput');
 }
 
-/** Sends microphone chunks to `onChunk` until `signal` aborts. */
+function downmixFrame(frame) {
+  const samples = new Float32Array(frame.numberOfFrames);
+  const channel = new Float32Array(frame.numberOfFrames);
+  for (let planeIndex = 0; planeIndex < frame.numberOfChannels; planeIndex++) {
+    frame.copyTo(channel, {planeIndex, format: 'f32-planar'});
+    channel.forEach((sample, index) => {
+      samples[index] += sample / frame.numberOfChannels;
+    });
+  }
+  return samples;
+}
+
+/**
+ * Sends microphone chunks to `onChunk` until `signal` aborts. It reads the track
+ * directly: Web Audio runs on the output clock and pads a late input with
+ * silence, which lowers the measured tempo on a busy machine.
+ */
 export async function captureMicrophone(onChunk, signal) {
   const stream = await openMicrophoneStream();
   if (signal.aborted) {
     closeStream(stream);
     return;
   }
-  const context = new AudioContext();
-  signal.addEventListener('abort', () => {
-    closeStream(stream);
-    context.close();
+  signal.addEventListener('abort', () => closeStream(stream));
+  const [track] = stream.getAudioTracks();
+  const processor = new window.MediaStreamTrackProcessor({
+    track,
+    maxBufferSize: MAX_BUFFERED_FRAMES,
   });
-  await context.audioWorklet.addModule(captureProcessorUrl);
-  if (signal.aborted) {
-    return;
-  }
-  const processor = new AudioWorkletNode(context, 'capture', {
-    channelCount: 1,
-    channelCountMode: 'explicit',
-    numberOfOutputs: 0,
-  });
-  processor.port.addEventListener(
-    'message',
-    ({data}) => onChunk(data, context.sampleRate),
-    {signal},
+  processor.readable.pipeTo(
+    new WritableStream({
+      write(frame) {
+        if (!signal.aborted) {
+          onChunk(downmixFrame(frame), frame.sampleRate);
+        }
+        frame.close();
+      },
+    }),
   );
-  processor.port.start();
-  context.createMediaStreamSource(stream).connect(processor);
 }

@@ -76,9 +76,11 @@ export function SourceControls({state, onChange}) {
       {!state.hasMicrophone && (
         <p>No microphone found, so Tactus starts on the generated groove.</p>
       )}
-      {state.source !== 'microphone' && (
-        <p>This sound goes straight to the app, not to your speakers.</p>
-      )}
+      <p>
+        {state.source === 'microphone'
+          ? 'Microphone input needs a Chromium-based browser.'
+          : 'This sound goes straight to the app, not to your speakers.'}
+      </p>
     </fieldset>
   );
 }
