@@ -11,7 +11,7 @@
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>
-    <div id="app"></div>
+    <main id="app"></main>
     <aside id="panel" aria-label="Development panel"></aside>
     <script type="module" src="./index.js"></script>
   </body>

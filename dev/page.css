@@ -32,6 +32,11 @@ body {
   scrollbar-width: none;
 }
 
+/* A phone rasterizes each of these views once, then only composites it. */
+[data-testid^='visualizer-'] > div {
+  will-change: transform, opacity;
+}
+
 #panel {
   display: none;
 }

@@ -16,7 +16,7 @@ export function LiveScreen() {
   useKeepAwake(isFocused);
 
   return (
-    <View role="main" style={styles.screen}>
+    <View style={styles.screen}>
       {isDenied ? (
         <PermissionBlocked />
       ) : (

@@ -31,7 +31,7 @@ export function PrimerScreen({navigation}) {
   }
 
   return (
-    <SafeAreaView role="main" edges={['bottom']} style={styles.screen}>
+    <SafeAreaView edges={['bottom']} style={styles.screen}>
       <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
         <PrimerIllustration />
         <View style={styles.column}>

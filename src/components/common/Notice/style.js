@@ -12,6 +12,6 @@ export const styles = StyleSheet.create({
     paddingBottom: 112,
   },
   title: {textAlign: 'center'},
-  message: {maxWidth: 320, textAlign: 'center'},
+  message: {maxWidth: 284, textAlign: 'center'},
   actions: {minWidth: 230, maxWidth: '100%', marginTop: SPACING.md},
 });
