@@ -24,6 +24,9 @@ export async function seedDatabase(page, overridesList) {
 
   // The primer appears after the app's own first write.
   await getButton(page, 'Allow microphone').waitFor();
-  await page.evaluate(storeDatabaseFile, Buffer.from(exportBytes()).toString('base64'));
+  await page.evaluate(
+    storeDatabaseFile,
+    Buffer.from(exportBytes()).toString('base64'),
+  );
   await page.reload();
 }

@@ -1,4 +1,4 @@
-import {Modal, View} from 'react-native';
+import {Keyboard, Modal, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Confirmation} from '../Confirmation';
 import {styles} from './style';
@@ -15,6 +15,7 @@ export function Dialog({isVisible, ...confirmationProps}) {
       animationType="fade"
       aria-label={title}
       visible={isVisible}
+      onShow={() => Keyboard.dismiss()}
       onRequestClose={onCancel}>
       <View
         style={[

@@ -1,5 +1,5 @@
-import {memo, useCallback, useEffect, useRef} from 'react';
-import {FlatList, View} from 'react-native';
+import {memo, useCallback} from 'react';
+import {FlatList, View, useWindowDimensions} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {useReadingDeletion} from '../../../../hooks/useReadingDeletion';
 import {useStartOfToday} from '../../../../hooks/useStartOfToday';
@@ -12,7 +12,10 @@ import {NoMatches} from '../NoMatches';
 import {ReadingRow} from '../ReadingRow';
 import {styles} from './style';
 
-// In viewport heights. A new search or sort order renders all of these rows.
+// Lower bounds in points, used only to estimate the number of visible rows.
+const LIST_TOP = 200;
+const MIN_ROW_HEIGHT = 92;
+// In viewport heights. The default of 21 would mount 70 rows per keystroke.
 const WINDOW_SIZE = 3;
 
 function RowSeparator() {
@@ -25,11 +28,7 @@ export const ReadingList = memo(function ReadingList({onOpen}) {
   const {searchText, sortOrder} = useSelector(selectReadingsQuery);
   const {deleteWithUndo} = useReadingDeletion();
   const today = useStartOfToday();
-  const listRef = useRef(null);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({offset: 0, animated: false});
-  }, [searchText, sortOrder]);
+  const {height} = useWindowDimensions();
 
   const renderRow = useCallback(
     ({item}) => (
@@ -49,11 +48,13 @@ export const ReadingList = memo(function ReadingList({onOpen}) {
 
   return (
     <FlatList
-      ref={listRef}
+      // A new query starts at the top and first renders only the visible rows.
+      key={`${sortOrder} ${searchText}`}
       testID="reading-list"
       data={readings}
       renderItem={renderRow}
       ItemSeparatorComponent={RowSeparator}
+      initialNumToRender={Math.ceil((height - LIST_TOP) / MIN_ROW_HEIGHT)}
       windowSize={WINDOW_SIZE}
       indicatorStyle="white"
       keyboardDismissMode="on-drag"
