@@ -26,9 +26,10 @@ export function simulateFontScale(fontScale) {
       maxFontSizeMultiplier = Infinity,
       style,
     } = getTextProps(element);
-    const scale = allowFontScaling
-      ? Math.min(fontScale, maxFontSizeMultiplier)
-      : 1;
+    if (!allowFontScaling) {
+      return;
+    }
+    const scale = Math.min(fontScale, maxFontSizeMultiplier);
     const {fontSize, lineHeight} = StyleSheet.flatten(style);
     element.style.fontSize = fontSize ? `${fontSize * scale}px` : '';
     element.style.lineHeight = lineHeight ? `${lineHeight * scale}px` : '';

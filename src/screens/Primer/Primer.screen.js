@@ -32,7 +32,10 @@ export function PrimerScreen({navigation}) {
 
   return (
     <SafeAreaView edges={['bottom']} style={styles.screen}>
-      <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
+      <ScrollView
+        tabIndex={0}
+        bounces={false}
+        contentContainerStyle={styles.scrollContent}>
         <PrimerIllustration />
         <View style={styles.column}>
           <Text role="heading" variant="hero" maxFontSizeMultiplier={1.5}>
@@ -47,14 +50,15 @@ export function PrimerScreen({navigation}) {
               <Text style={styles.pointText}>{text}</Text>
             </View>
           ))}
-          <Button
-            label="Allow microphone"
-            isDisabled={isRequesting}
-            onPress={requestPermission}
-            style={styles.button}
-          />
         </View>
       </ScrollView>
+      <View style={[styles.column, styles.footer]}>
+        <Button
+          label="Allow microphone"
+          isDisabled={isRequesting}
+          onPress={requestPermission}
+        />
+      </View>
     </SafeAreaView>
   );
 }

@@ -10,10 +10,10 @@ export const styles = StyleSheet.create({
     maxWidth: MAX_CONTENT_WIDTH,
     gap: SPACING.md,
     paddingHorizontal: SPACING.xl,
-    paddingBottom: SPACING.xl,
+    paddingBottom: SPACING.md,
   },
   explanation: {marginBottom: SPACING.sm},
   point: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
   pointText: {flex: 1, fontSize: 15},
-  button: {marginTop: SPACING.md},
+  footer: {marginVertical: SPACING.md},
 });

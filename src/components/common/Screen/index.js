@@ -28,7 +28,7 @@ export function Screen({title, children}) {
           <Text
             role="heading"
             variant="title"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={1.3}
             style={styles.title}>
             {title}
           </Text>

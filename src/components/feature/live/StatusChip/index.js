@@ -6,9 +6,8 @@ import {COLORS} from '../../../../constants/theme';
 import {getDriftBpm} from '../../../../services/trend/tempoTrend';
 import {selectTrend} from '../../../../stores/slices/live';
 import {formatBpm} from '../../../../utils/bpm';
-import {Text} from '../../../common/Text';
+import {ReadoutText} from '../ReadoutText';
 import {TrendCurve} from '../TrendCurve';
-import {getMaxFontScale} from '../readoutScale';
 import {styles} from './style';
 
 const INDICATOR_COLORS = {
@@ -29,7 +28,6 @@ function formatDrift(driftBpm) {
 
 export function StatusChip({status, radius}) {
   const trend = useSelector(selectTrend);
-  const maxFontScale = getMaxFontScale(radius);
   const driftBpm = trend && getDriftBpm(trend);
   const trendColor = driftBpm === 0 ? COLORS.greenText : COLORS.accent;
   return (
@@ -37,9 +35,9 @@ export function StatusChip({status, radius}) {
       <View
         style={[styles.indicator, {backgroundColor: INDICATOR_COLORS[status]}]}
       />
-      <Text variant="captionStrong" maxFontSizeMultiplier={maxFontScale}>
+      <ReadoutText variant="captionStrong" radius={radius}>
         {STATUS_LABELS[status]}
-      </Text>
+      </ReadoutText>
       {trend && (
         <>
           <TrendCurve
@@ -47,12 +45,12 @@ export function StatusChip({status, radius}) {
             width={Math.round(0.22 * radius)}
             color={trendColor}
           />
-          <Text
+          <ReadoutText
             variant="captionStrong"
             color={trendColor}
-            maxFontSizeMultiplier={maxFontScale}>
+            radius={radius}>
             {formatDrift(driftBpm)}
-          </Text>
+          </ReadoutText>
         </>
       )}
     </View>

@@ -4,8 +4,8 @@ import {STATUS_LABELS} from '../../../../constants/statusLabels';
 import {COLORS} from '../../../../constants/theme';
 import {Icon} from '../../../common/Icon';
 import {Text} from '../../../common/Text';
+import {ReadoutText} from '../ReadoutText';
 import {WarmupProgress} from '../WarmupProgress';
-import {getMaxFontScale} from '../readoutScale';
 import {styles} from './style';
 
 const MESSAGES = {
@@ -28,7 +28,6 @@ const MESSAGES = {
 export function StatusMessage({status, radius}) {
   const isWarmup = status === STATUS.WARMUP;
   const fontSize = Math.round(radius * (isWarmup ? 0.235 : 0.18));
-  const maxFontScale = getMaxFontScale(radius);
   return (
     <View style={[styles.message, {maxWidth: 1.8 * radius}]}>
       {!isWarmup && (
@@ -45,15 +44,15 @@ export function StatusMessage({status, radius}) {
         {STATUS_LABELS[status]}
       </Text>
       {isWarmup ? (
-        <WarmupProgress width={1.06 * radius} maxFontScale={maxFontScale} />
+        <WarmupProgress radius={radius} />
       ) : (
-        <Text
+        <ReadoutText
           variant="small"
           color={COLORS.textMuted}
-          maxFontSizeMultiplier={maxFontScale}
+          radius={radius}
           style={[styles.hint, {maxWidth: 1.45 * radius}]}>
           {MESSAGES[status].hint}
-        </Text>
+        </ReadoutText>
       )}
     </View>
   );

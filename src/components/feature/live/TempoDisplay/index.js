@@ -3,9 +3,8 @@ import {STATUS} from '../../../../constants/status';
 import {COLORS} from '../../../../constants/theme';
 import {formatBpm} from '../../../../utils/bpm';
 import {BpmNumber} from '../../../common/BpmNumber';
-import {Text} from '../../../common/Text';
+import {ReadoutText} from '../ReadoutText';
 import {StatusChip} from '../StatusChip';
-import {getMaxFontScale} from '../readoutScale';
 import {styles} from './style';
 
 const MULTIPLES = [
@@ -15,7 +14,6 @@ const MULTIPLES = [
 
 export function TempoDisplay({status, bpm, radius}) {
   const isDimmed = status !== STATUS.LOCKED;
-  const maxFontScale = getMaxFontScale(radius);
   const description = `${formatBpm(bpm)} BPM, half time ${formatBpm(bpm / 2)}, double time ${formatBpm(bpm * 2)}`;
   return (
     <View style={styles.column}>
@@ -28,28 +26,28 @@ export function TempoDisplay({status, bpm, radius}) {
         <View testID="tempo" style={isDimmed && styles.dimmed}>
           <BpmNumber bpm={bpm} fontSize={Math.round(0.66 * radius)} />
         </View>
-        <Text
+        <ReadoutText
           variant="overline"
           color={isDimmed ? COLORS.textMuted : COLORS.accent}
-          maxFontSizeMultiplier={maxFontScale}>
+          radius={radius}>
           BPM
-        </Text>
+        </ReadoutText>
         <View style={[styles.multiples, {marginTop: 0.06 * radius}]}>
           {MULTIPLES.map(({label, factor}) => (
             <View key={label} style={styles.multiple}>
-              <Text
+              <ReadoutText
                 variant="small"
                 color={COLORS.textMuted}
-                maxFontSizeMultiplier={maxFontScale}>
+                radius={radius}>
                 {label}
-              </Text>
-              <Text
+              </ReadoutText>
+              <ReadoutText
                 variant="smallStrong"
                 color={isDimmed ? COLORS.textMuted : COLORS.text}
-                maxFontSizeMultiplier={maxFontScale}
+                radius={radius}
                 style={styles.figure}>
                 {formatBpm(bpm * factor)}
-              </Text>
+              </ReadoutText>
             </View>
           ))}
         </View>

@@ -4,10 +4,10 @@ import {COLORS, GRADIENTS} from '../../../../constants/theme';
 import {SUMMARY_INTERVAL_MS} from '../../../../services/listening/listeningSession';
 import {selectElapsedMs} from '../../../../stores/slices/live';
 import {ProgressBar} from '../../../common/ProgressBar';
-import {Text} from '../../../common/Text';
+import {ReadoutText} from '../ReadoutText';
 import {styles} from './style';
 
-export function WarmupProgress({width, maxFontScale}) {
+export function WarmupProgress({radius}) {
   const elapsedMs = useSelector(selectElapsedMs);
   const remainingSeconds = Math.max(
     1,
@@ -25,15 +25,15 @@ export function WarmupProgress({width, maxFontScale}) {
         fraction={fraction}
         colors={GRADIENTS.highlight}
         durationMs={SUMMARY_INTERVAL_MS}
-        style={[styles.bar, {width}]}
+        style={[styles.bar, {width: 1.06 * radius}]}
       />
-      <Text
+      <ReadoutText
         variant="small"
         color={COLORS.textMuted}
-        maxFontSizeMultiplier={maxFontScale}
+        radius={radius}
         style={styles.countdown}>
         First result in {remainingSeconds} s
-      </Text>
+      </ReadoutText>
     </>
   );
 }
