@@ -1,4 +1,5 @@
 import {expect} from '@playwright/test';
+import {getTextbox} from './readingActions';
 
 // Covers the 6 s warm-up with a margin for a loaded machine.
 const LOCK_TIMEOUT_MS = 20000;
@@ -33,3 +34,13 @@ export const setBackground = (page, isBackground) =>
     },
     isBackground ? 'hidden' : 'visible',
   );
+
+export const getRadio = (scope, name) =>
+  scope.getByRole('radio', {name, exact: true});
+
+export async function saveReading(page, label) {
+  await getButton(page, 'Save').click();
+  await getTextbox(page, 'Label').fill(label);
+  await getButton(page.getByRole('dialog'), 'Save').click();
+  await expect(getText(page, 'Saved')).toBeVisible();
+}

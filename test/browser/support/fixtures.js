@@ -23,17 +23,16 @@ function findChromium() {
 }
 
 async function getMicrophoneArgs(samples, wavPath) {
-  if (!samples) {
-    return [
-      '--use-fake-device-for-media-stream=device-count=0',
-      '--disable-audio-input',
-    ];
-  }
   await writeFile(wavPath, encodeWav(samples));
   return [
     '--use-fake-device-for-media-stream',
     `--use-file-for-fake-audio-capture=${wavPath}`,
   ];
+}
+
+/** Runs in the page, so that no test opens the machine's real microphone. */
+function hideMicrophones() {
+  navigator.mediaDevices.enumerateDevices = async () => [];
 }
 
 export const test = baseTest.extend({
@@ -57,7 +56,7 @@ export const test = baseTest.extend({
       const wavPath = testInfo.outputPath(`microphone-${browsers.length}.wav`);
       const browser = await chromium.launch({
         executablePath: findChromium(),
-        args: await getMicrophoneArgs(samples, wavPath),
+        args: samples ? await getMicrophoneArgs(samples, wavPath) : [],
       });
       browsers.push(browser);
       const page = await browser.newPage({
@@ -65,6 +64,9 @@ export const test = baseTest.extend({
         permissions: isGranted ? ['microphone'] : [],
         ...contextOptions,
       });
+      if (!samples) {
+        await page.addInitScript(hideMicrophones);
+      }
       page.on('pageerror', error => consoleProblems.push(error.stack));
       page.on('console', message => {
         if (['warning', 'error'].includes(message.type())) {
