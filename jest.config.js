@@ -12,8 +12,12 @@ const NODE_TEST_DIRECTORIES = ['analysis', 'project', 'services'].map(
   name => `<rootDir>/test/${name}/`,
 );
 
+// Global lookups are slow in Jest's sandbox, and signal processing makes many.
+const sandboxInjectedGlobals = ['Math'];
+
 const APP_PROJECT = {
   displayName: 'app',
+  sandboxInjectedGlobals,
   preset: '@react-native/jest-preset',
   testMatch: ['<rootDir>/test/**/*.test.js'],
   testPathIgnorePatterns: NODE_TEST_DIRECTORIES,
@@ -30,6 +34,7 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
+      sandboxInjectedGlobals,
       testMatch: NODE_TEST_DIRECTORIES.map(path => `${path}**/*.test.js`),
     },
     APP_PROJECT,
