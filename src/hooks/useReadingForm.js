@@ -1,7 +1,6 @@
 import {useRef} from 'react';
 import {useForm} from 'react-hook-form';
 import {applyFormValues} from '../utils/reading';
-import {showSuccessToast} from '../utils/toast';
 import {useDiscardGuard} from './useDiscardGuard';
 
 /**
@@ -24,7 +23,6 @@ export function useReadingForm(reading, writeReading) {
     isWriteStartedRef.current = true;
     try {
       await writeReading(applyFormValues(reading, values));
-      showSuccessToast('Saved');
       discardGuard.closeScreen();
     } catch {
       isWriteStartedRef.current = false;

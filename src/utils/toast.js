@@ -1,18 +1,22 @@
 import {AccessibilityInfo} from 'react-native';
 import Toast from 'react-native-toast-message';
 
-const SUCCESS_DURATION_MS = 2500;
-const ERROR_DURATION_MS = 5000;
+const DURATIONS_MS = {success: 2500, error: 5000};
 
-function showToast(type, message, durationMs) {
-  Toast.show({type, text1: message, visibilityTime: durationMs});
+function showToast(type, message, {position = 'bottom'} = {}) {
+  Toast.show({
+    type,
+    text1: message,
+    position,
+    visibilityTime: DURATIONS_MS[type],
+  });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-export function showSuccessToast(message) {
-  showToast('success', message, SUCCESS_DURATION_MS);
+export function showSuccessToast(message, options) {
+  showToast('success', message, options);
 }
 
 export function showErrorToast(message) {
-  showToast('error', message, ERROR_DURATION_MS);
+  showToast('error', message);
 }

@@ -1,5 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, BackHandler} from 'react-native';
 import {renderClickTrack} from '../../dev/audio/signals';
 import {advanceTime, pressButton, renderApp} from '../support/renderApp';
 import {findAllReadings, findLabels} from '../services/storage/support';
@@ -178,5 +178,16 @@ describe('closing', () => {
     await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Label')).toHaveDisplayValue('Warmup track');
+  });
+
+  test("Android's system back asks before discarding text", async () => {
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderSaveSheet();
+    await enterText('Label', 'Warmup track');
+    const [, handleBackPress] = addBackListener.mock.lastCall;
+
+    await act(async () => handleBackPress());
+
+    expect(screen.getByText('Discard this reading?')).toBeOnTheScreen();
   });
 });

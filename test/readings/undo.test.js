@@ -1,6 +1,7 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import {findAllReadings, findLabels} from '../services/storage/support';
+import {emitAppState} from '../support/emitAppState';
 import {advanceTime, pressButton} from '../support/renderApp';
 import {
   deleteRow,
@@ -22,14 +23,6 @@ beforeEach(async () => {
   ]));
   await deleteRow('Opener');
 });
-
-async function emitAppState(appState) {
-  await act(async () => {
-    AppState.addEventListener.mock.calls
-      .filter(([eventName]) => eventName === 'change')
-      .forEach(([, listener]) => listener(appState));
-  });
-}
 
 test('the row leaves the list immediately', () => {
   expect(getRowLabels()).toEqual(['Closer']);

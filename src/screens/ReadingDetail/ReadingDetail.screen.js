@@ -19,11 +19,14 @@ export function ReadingDetailScreen({route}) {
   const [reading] = useState(() =>
     selectReadingById(store.getState(), route.params.id),
   );
-  const form = useReadingForm(reading, editedReading =>
-    store.dispatch(updateReading(editedReading)).unwrap(),
-  );
+  const form = useReadingForm(reading, saveChanges);
   const {discardGuard} = form;
   const {deleteImmediately} = useReadingDeletion();
+
+  async function saveChanges(editedReading) {
+    await store.dispatch(updateReading(editedReading)).unwrap();
+    showSuccessToast('Saved');
+  }
 
   async function deleteAndClose() {
     if (await deleteImmediately(reading.id)) {

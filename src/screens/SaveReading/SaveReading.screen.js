@@ -9,16 +9,21 @@ import {SPACING} from '../../constants/theme';
 import {useReadingForm} from '../../hooks/useReadingForm';
 import {insertReading} from '../../stores/slices/readings';
 import {createDraftReading} from '../../utils/reading';
+import {showSuccessToast} from '../../utils/toast';
 
 const TITLE = 'Save reading';
 
 export function SaveReadingScreen({route}) {
   const dispatch = useDispatch();
   const [draft] = useState(() => createDraftReading(route.params));
-  const form = useReadingForm(draft, reading =>
-    dispatch(insertReading(reading)).unwrap(),
-  );
+  const form = useReadingForm(draft, saveReading);
   const {discardGuard} = form;
+
+  async function saveReading(reading) {
+    await dispatch(insertReading(reading)).unwrap();
+    // Live has its controls at the bottom.
+    showSuccessToast('Saved', {position: 'top'});
+  }
 
   return (
     <Sheet label={TITLE} onRequestClose={discardGuard.requestClose}>

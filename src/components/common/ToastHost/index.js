@@ -6,8 +6,8 @@ import {Icon} from '../Icon';
 import {Text} from '../Text';
 import {styles} from './style';
 
-// Below the header, so that a toast does not cover the title or Back button.
-const TOP_OFFSET = 78;
+// Clears the header at the top, and the Undo bar or buttons at the bottom.
+const EDGE_OFFSET = 80;
 
 function ToastContent({text1: message, isVisible, icon, iconColor}) {
   // The library keeps a hidden toast mounted, where a screen reader finds it.
@@ -48,7 +48,8 @@ export function ToastHost() {
     <Toast
       config={TOAST_CONFIG}
       swipeable={false}
-      topOffset={insets.top + TOP_OFFSET}
+      topOffset={insets.top + EDGE_OFFSET}
+      bottomOffset={insets.bottom + EDGE_OFFSET}
     />
   );
 }
