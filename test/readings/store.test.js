@@ -1,8 +1,10 @@
 import {DEFAULT_READINGS_QUERY} from '../../src/constants/readings';
 import {createStore} from '../../src/stores';
 import {
+  deleteAllReadings,
   loadNextPage,
   loadReadings,
+  selectReadingsLoadStatus,
   selectVisibleReadings,
   updateReading,
 } from '../../src/stores/slices/readings';
@@ -75,6 +77,12 @@ test('a renamed reading leaves the list if it no longer matches the search', asy
   await store.dispatch(updateReading({...reading, label: 'Closer'}));
 
   expect(getVisibleReadings()).toEqual([]);
+});
+
+test('a list opened during deleteAllReadings finishes loading', async () => {
+  await Promise.all([store.dispatch(deleteAllReadings()), searchReadings('')]);
+
+  expect(selectReadingsLoadStatus(store.getState())).toBe('ready');
 });
 
 test('the settings before loading equal those of a new database', async () => {

@@ -16,7 +16,7 @@ export async function openTestStorage(fileBytes) {
 }
 
 /** Returns one reading per entry of `overridesList`, each newer than the last. */
-export function createReadings(overridesList) {
+function createReadings(overridesList) {
   return overridesList.map((overrides, index) => {
     const createdAt = new Date(2020, 0, 4, 21, index).toISOString();
     return {

@@ -94,7 +94,11 @@ const readingsSlice = createSlice({
       .addCase(deleteReading.rejected, (state, {meta: {arg: id}}) => {
         delete state.pendingDeletions[id];
       })
-      .addCase(deleteAllReadings.fulfilled, () => initialState),
+      .addCase(deleteAllReadings.fulfilled, state => {
+        state.items = [];
+        state.nextCursor = null;
+        state.pendingDeletions = {};
+      }),
 });
 
 export const readingsReducer = readingsSlice.reducer;

@@ -19,8 +19,8 @@ const SLIDE_TIMING = {duration: 180};
 
 /**
  * Calls `onDelete` after a swipe to the left. `children` is a function of
- * `isSwiping`. The library's Swipeable mounts more slowly: it creates two
- * gestures and three animated styles per row, and this creates one of each.
+ * `isSwiping`. Rows mount on every keystroke of a search, so this creates one
+ * gesture and one animated style; the library's Swipeable creates two and three.
  */
 export function SwipeToDelete({onDelete, children}) {
   const [isSwiping, setIsSwiping] = useState(false);
