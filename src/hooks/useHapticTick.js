@@ -1,4 +1,3 @@
-import {useCallback} from 'react';
 import {useAnimatedReaction} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {useDevice} from '../context/DeviceContext';
@@ -6,7 +5,7 @@ import {useDevice} from '../context/DeviceContext';
 /** Plays a haptic tick on each beat of `clock` while `isEnabled` is true. */
 export function useHapticTick(clock, isEnabled) {
   const {haptics} = useDevice();
-  const playTick = useCallback(() => haptics.tick(), [haptics]);
+  const playTick = () => haptics.tick();
 
   useAnimatedReaction(
     () => clock.get().beatCount,

@@ -55,6 +55,12 @@ function advanceEnvelopes(clock, deltaMs, timing, options) {
     deltaMs,
     SURGE_DECAY_MS,
   );
+  const pulse = easeToward(
+    clock.pulse,
+    0,
+    deltaMs,
+    PULSE_DECAY_BEATS * periodMs,
+  );
   const steadyBeats = ((1 - SURGE_BEATS) * deltaMs) / periodMs;
   const surgeBeats = clock.pendingSurge - pendingSurge;
   return {
@@ -62,7 +68,7 @@ function advanceEnvelopes(clock, deltaMs, timing, options) {
     pendingSurge,
     intensity: stepToward(clock.intensity, options.intensity, fadeStep),
     progress: clock.progress + motion * (steadyBeats + surgeBeats),
-    pulse: easeToward(clock.pulse, 0, deltaMs, PULSE_DECAY_BEATS * periodMs),
+    pulse: Math.min(pulse, motion),
     flashEnvelope: easeToward(
       clock.flashEnvelope,
       0,
@@ -88,7 +94,7 @@ function startBeat(clock, strength) {
     beatCount: clock.beatCount + 1,
     recentBeats: [beat].concat(clock.recentBeats).slice(0, RECENT_BEAT_COUNT),
     pendingSurge: clock.pendingSurge + SURGE_BEATS,
-    pulse: Math.max(clock.pulse, strength * clock.motion),
+    pulse: Math.max(clock.pulse, Math.min(strength, clock.motion)),
     flashEnvelope: Math.max(clock.flashEnvelope, brightness),
   };
 }

@@ -52,8 +52,10 @@ export function Ball({clock, ball}) {
 
   return (
     <>
-      <Sprite {...frame} style={animatedStyle}>
+      <Sprite {...frame}>
         <Circle r={radius} fill={COLORS.background} />
+      </Sprite>
+      <Sprite {...frame} style={animatedStyle}>
         {MIRROR_COLORS.map((color, paletteIndex) => (
           <Facets key={color} paths={paths} paletteIndex={paletteIndex} />
         ))}

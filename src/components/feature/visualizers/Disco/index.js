@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {clamp} from 'react-native-reanimated';
 import {COLORS, SPACING} from '../../../../constants/theme';
 import {BeatGlow} from '../BeatGlow';
 import {ReadoutBacking} from '../ReadoutBacking';
@@ -18,9 +19,10 @@ const MAX_BALL_RATIO = 0.45;
 function getBallGeometry(layout) {
   const bottom = getReadoutBounds(layout).top - SPACING.sm;
   const availableRadius = (bottom - layout.top + SPACING.lg) / 2;
-  const radius = Math.max(
+  const radius = clamp(
+    availableRadius,
     MIN_BALL_RADIUS,
-    Math.min(availableRadius, MAX_BALL_RATIO * layout.radius),
+    MAX_BALL_RATIO * layout.radius,
   );
   return {
     x: layout.centerX,

@@ -3,10 +3,10 @@ import {Glow} from '../Glow';
 
 const STOPS = [
   [0, COLORS.background, 0.92],
-  [0.5, COLORS.background, 0.88],
-  [0.65, COLORS.background, 0.68],
-  [0.8, COLORS.background, 0.3],
-  [0.92, COLORS.background, 0.06],
+  [0.55, COLORS.background, 0.88],
+  [0.75, COLORS.background, 0.66],
+  [0.87, COLORS.background, 0.26],
+  [0.95, COLORS.background, 0.06],
   [1, COLORS.background, 0],
 ];
 

@@ -41,7 +41,7 @@ export const Visualizer = memo(function VisualizerSurface({
   const isHapticEnabled = useSelector(selectIsHapticEnabled);
   const surfaceKey = useSurfaceKey();
   const isActive = isVisible && status in ACTIVE_INTENSITIES;
-  const intensity = ACTIVE_INTENSITIES[status] ?? REST_INTENSITY;
+  const intensity = isActive ? ACTIVE_INTENSITIES[status] : REST_INTENSITY;
   const clock = useBeatClock({isActive, intensity});
   useHapticTick(
     clock,

@@ -1,25 +1,22 @@
+import {clamp} from 'react-native-reanimated';
 import {COLORS, SPACING} from '../../../../constants/theme';
 import {BeatGlow} from '../BeatGlow';
 import {getReadoutBounds} from '../readoutBounds';
 import {Spectrum} from './Spectrum';
 import {Waveform} from './Waveform';
 
-const MIN_HEIGHT = 36;
 // Both SVGs are redrawn on every frame, so a tablet does not get taller ones.
-const MAX_WAVEFORM_HEIGHT = 130;
-const MAX_SPECTRUM_HEIGHT = 170;
+const WAVEFORM_HEIGHT = {min: 64, max: 130};
+const SPECTRUM_HEIGHT = {min: 46, max: 170};
 
-const fitHeight = (availableHeight, maxHeight) =>
-  Math.max(MIN_HEIGHT, Math.min(availableHeight - SPACING.xl, maxHeight));
+const fitHeight = (availableHeight, {min, max}) =>
+  clamp(availableHeight - SPACING.xl, min, max);
 
 export function Wave({clock, layout, isActive}) {
   const {width, top, bottom, centerX, radius} = layout;
   const readout = getReadoutBounds(layout);
   const waveformY = (top + readout.top) / 2;
-  const spectrumHeight = fitHeight(
-    bottom - readout.bottom,
-    MAX_SPECTRUM_HEIGHT,
-  );
+  const spectrumHeight = fitHeight(bottom - readout.bottom, SPECTRUM_HEIGHT);
   const spectrumY = bottom - SPACING.lg - spectrumHeight / 2;
 
   return (
@@ -50,7 +47,7 @@ export function Wave({clock, layout, isActive}) {
         x={centerX}
         y={waveformY}
         width={width}
-        height={fitHeight(readout.top - top, MAX_WAVEFORM_HEIGHT)}
+        height={fitHeight(readout.top - top, WAVEFORM_HEIGHT)}
       />
       <Spectrum
         clock={clock}

@@ -6,7 +6,7 @@ const SAMPLES_PER_POINT = 6;
 // A low shelf below about 300 Hz. A bass cycle is longer than the waveform and
 // would otherwise bend the whole line into one arc.
 const BASS_SMOOTHING = 0.22;
-const BASS_ATTENUATION = 0.85;
+const BASS_ATTENUATION = 0.92;
 // Maps the auto gain's target level to most of the height.
 const AMPLITUDE_GAIN = 18;
 const MIN_PEAK = 1e-6;
