@@ -62,6 +62,8 @@ describe('Wave', () => {
 });
 
 describe('Bursts', () => {
+  const layout = {centerX: 195, centerY: 346, radius: 160};
+
   function describeBurst(beatIndex) {
     const beat = {
       index: beatIndex,
@@ -72,7 +74,7 @@ describe('Bursts', () => {
     const clock = {recentBeats: [beat], progress: 0.5, intensity: 1, motion: 1};
     return JSON.stringify(
       createRange(CLUSTER_COUNT).map(index =>
-        getClusterStyle(clock, index, 160),
+        getClusterStyle(clock, index, layout),
       ),
     );
   }

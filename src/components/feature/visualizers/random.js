@@ -1,6 +1,6 @@
 /**
- * Hashes two integers to [0, 1). Without generator state, a view can derive its
- * look for a beat again on every frame.
+ * Hashes two integers to [0, 1). Each `channel` is an independent value for the
+ * same `seed`. With no generator state, a view gets the same values every frame.
  */
 export function getRandom(seed, channel) {
   'worklet';

@@ -8,14 +8,14 @@ const BURST_COUNT = 2;
 const CLUSTERS_PER_BURST = 14;
 export const CLUSTER_COUNT = BURST_COUNT * CLUSTERS_PER_BURST;
 
-// Distances are in units of the layout's radius.
-const START_DISTANCE = 1;
-const FALL_DISTANCE = 0.22;
+// Distances relative to the layout's radius.
+const OVERSHOOT_RATIO = 0.15;
+const FALL_RATIO = 0.22;
 // The radius at which a cluster is drawn at its bitmap's size.
 const REFERENCE_RADIUS = 160;
 
 /** Returns the style of a cluster, whose trajectory is seeded by its beat. */
-export function getClusterStyle(clock, clusterIndex, radius) {
+export function getClusterStyle(clock, clusterIndex, layout) {
   'worklet';
   const burstIndex = Math.floor(clusterIndex / CLUSTERS_PER_BURST);
   const beat = findSlotBeat(clock, burstIndex, BURST_COUNT);
@@ -32,27 +32,24 @@ export function getClusterStyle(clock, clusterIndex, radius) {
   const sector = clusterIndex + getRandom(seed, 1);
   const angle =
     2 * Math.PI * (sector / CLUSTERS_PER_BURST + getRandom(beat.index, 2));
+  const {centerX, centerY, radius} = layout;
+  const directionX = Math.cos(angle);
   const directionY = Math.sin(angle);
-  // A portrait screen has more room above and below the readout than beside it.
+  // Clusters start on the readout's circle; the fastest pass the screen's edge.
+  const edgeDistance = centerX * directionX ** 2 + centerY * directionY ** 2;
+  const maxRange = edgeDistance - radius + OVERSHOOT_RATIO * radius;
   const range =
-    getRandomBetween(0.25, 1, seed, 3) *
-    (0.3 + 1.15 * directionY * directionY) *
-    Math.sqrt(beat.strength);
+    maxRange * getRandomBetween(0.25, 1, seed, 3) * Math.sqrt(beat.strength);
   const travel = 1 - (1 - age) ** 2.5;
-  const distance = START_DISTANCE + range * travel;
-  const scale =
-    (getRandomBetween(0.85, 1.15, seed, 4) * (0.8 + 0.55 * travel) * radius) /
-    REFERENCE_RADIUS;
+  const distance = radius + range * travel;
+  const size = getRandomBetween(0.85, 1.15, seed, 4) * (0.8 + 0.55 * travel);
   return {
-    opacity: getEmittedOpacity(clock, beat) * (1 - age * age),
+    opacity: getEmittedOpacity(clock, beat) * (1 - age ** 2),
     transform: [
-      {translateX: radius * distance * Math.cos(angle)},
-      {
-        translateY:
-          radius * (distance * directionY + FALL_DISTANCE * age * age),
-      },
+      {translateX: distance * directionX},
+      {translateY: distance * directionY + FALL_RATIO * radius * age ** 2},
       {rotate: `${angle}rad`},
-      {scale},
+      {scale: (size * radius) / REFERENCE_RADIUS},
     ],
   };
 }

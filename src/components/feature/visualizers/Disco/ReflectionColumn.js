@@ -36,6 +36,7 @@ export function ReflectionColumn({clock, ball, column}) {
         {translateX: columnX},
         // Moves the origin of the scaling to the height of the ball.
         {translateY: centerOffsetY * (stretch - 1)},
+        // An oblique ray widens its spot by the same factor again.
         {scaleX: UPSCALE * stretch * stretch},
         {scaleY: UPSCALE * stretch},
       ],
