@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {inspect} from 'node:util';
 import {AppState, Platform} from 'react-native';
 import {renderClickTrack, renderSilence} from '../../dev/audio/signals';
 import {VISUALIZERS} from '../../src/constants/visualizers';
@@ -29,6 +30,16 @@ test.each(VISUALIZERS)(
     expect(onRender).not.toHaveBeenCalled();
   },
 );
+
+test.each(VISUALIZERS)('$label has only finite style values', async ({id}) => {
+  const {play} = await renderVisualizer(id);
+
+  await play(renderClicks(0.8));
+
+  expect(inspect(readAnimatedStyles(), {depth: null})).not.toMatch(
+    /NaN|Infinity|undefined/,
+  );
+});
 
 describe('frames', () => {
   let visualizer;

@@ -17,11 +17,11 @@ const HEAD_STOPS = [
 ];
 
 export function SparkCluster({clock, layout, clusterIndex}) {
-  const {centerX, centerY, radius} = layout;
+  const {centerX, centerY} = layout;
   const [brightSpark, ...otherSparks] = createSparks(clusterIndex);
   const headGradient = useRadialGradient(HEAD_STOPS);
   const animatedStyle = useAnimatedStyle(() =>
-    getClusterStyle(clock.get(), clusterIndex, radius),
+    getClusterStyle(clock.get(), clusterIndex, layout),
   );
 
   return (

@@ -28,8 +28,8 @@ export function Bursts({clock, layout}) {
         flashOpacity={0.55}
         x={centerX}
         y={centerY}
-        radiusX={1.7 * radius}
-        radiusY={1.8 * radius}
+        radiusX={1.9 * radius}
+        radiusY={2 * radius}
       />
       <Embers clock={clock} layout={layout} />
       {createRange(CLUSTER_COUNT).map(clusterIndex => (
