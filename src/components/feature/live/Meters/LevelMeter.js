@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {useSelector} from 'react-redux';
 import {COLORS} from '../../../../constants/theme';
-import {useOutputLevel} from '../../../../hooks/useOutputLevel';
+import {useAnalysisValue} from '../../../../hooks/useAnalysisValue';
 import {
   selectGain,
   selectIsClipping,
@@ -15,6 +15,8 @@ import {styles} from './style';
 const MIN_LEVEL_DBFS = -48;
 const TARGET_ZONE_DBFS = [-24, -12];
 
+const selectOutputRms = detectorState => detectorState.outputRms;
+
 function getPositionPercent(levelDbfs) {
   'worklet';
   return 100 * Math.max(0, 1 - levelDbfs / MIN_LEVEL_DBFS);
@@ -24,9 +26,9 @@ export function LevelMeter({isVisible}) {
   const gainText = `${useSelector(selectGain).toFixed(1)}×`;
   const isClipping = useSelector(selectIsClipping);
   const isMeasuring = useSelector(selectIsMeasuring);
-  const outputRms = useOutputLevel(isVisible && isMeasuring);
+  const outputRms = useAnalysisValue(selectOutputRms, isVisible && isMeasuring);
   const fillStyle = useAnimatedStyle(() => {
-    const percent = getPositionPercent(20 * Math.log10(outputRms.get()));
+    const percent = getPositionPercent(20 * Math.log10(outputRms.get() ?? 0));
     return {transform: [{translateX: `${percent - 100}%`}]};
   });
 
