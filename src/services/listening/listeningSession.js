@@ -9,6 +9,9 @@ import {
 // How often the gain figure and the warm-up countdown reach the store.
 export const SUMMARY_INTERVAL_MS = 500;
 
+// Shorter chunks would update the shared values more often than they are drawn.
+const FRAME_INTERVAL_MS = 16;
+
 const STATUS_BY_MICROPHONE_STATE = {
   [MICROPHONE_STATE.DENIED]: STATUS.DENIED,
   [MICROPHONE_STATE.OFF]: STATUS.PAUSED,
@@ -40,6 +43,7 @@ export function createListeningSession({
   let detector = null;
   let detectorSampleRate = null;
   let lastSummary = null;
+  let nextFrameAudioTimeMs = 0;
   let startPromise = null;
 
   function handleMicrophoneStateChange(microphoneState) {
@@ -53,6 +57,7 @@ export function createListeningSession({
     if (!detector || isAfterStall || sampleRate !== detectorSampleRate) {
       detector = createDetector({sampleRate, bpmRange});
       detectorSampleRate = sampleRate;
+      nextFrameAudioTimeMs = 0;
       lastSummary = null;
     }
     detector.push(samples);
@@ -61,7 +66,10 @@ export function createListeningSession({
       lastSummary = createSummary(state);
       onSummary(lastSummary);
     }
-    analysisListeners.forEach(listener => listener(state));
+    if (state.audioTimeMs >= nextFrameAudioTimeMs) {
+      nextFrameAudioTimeMs = state.audioTimeMs + FRAME_INTERVAL_MS;
+      analysisListeners.forEach(listener => listener(state));
+    }
   }
 
   return {

@@ -51,6 +51,16 @@ test('an analysis listener gets every chunk until it unsubscribes', () => {
   expect(listener).toHaveBeenCalledTimes(10);
 });
 
+test('short chunks reach an analysis listener once a frame', () => {
+  const listener = jest.fn();
+  session.subscribeToAnalysis(listener);
+  for (let elapsedMs = 0; elapsedMs < 1000; elapsedMs += 10) {
+    system.audioSource.emitChunk(new Float32Array(441));
+  }
+
+  expect(listener).toHaveBeenCalledTimes(50);
+});
+
 test('a change of sample rate does not change the tempo', () => {
   playClicks({seconds: 3});
   playClicks({seconds: 7, sampleRate: 48000});
