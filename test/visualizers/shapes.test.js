@@ -7,6 +7,11 @@ import {buildFacetPaths} from '../../src/components/feature/visualizers/Disco/ba
 import {projectColumn} from '../../src/components/feature/visualizers/Disco/reflectionGeometry';
 import {getRotation} from '../../src/components/feature/visualizers/Disco/rotation';
 import {
+  BAR_COUNT,
+  buildMaskPath,
+  createBarGeometry,
+} from '../../src/components/feature/visualizers/Wave/spectrumShape';
+import {
   POINT_COUNT,
   buildWaveformPath,
   selectWaveformPoints,
@@ -51,6 +56,21 @@ describe('Wave', () => {
 
     expect(peakY).toBeGreaterThan(400);
     expect(peakY).toBeLessThanOrEqual(500);
+  });
+
+  test('the spectrum mask uncovers each bar up to its level', () => {
+    const geometry = createBarGeometry(3580, 1400);
+    const {barWidth, bottom, fullHeight} = geometry;
+    const levels = createRange(BAR_COUNT).map(index => index % 2);
+
+    const notchStarts = buildMaskPath(levels, 1, geometry).match(/L[^c]+/g);
+
+    const heights = parsePoints(notchStarts.join('')).map(
+      ({y}) => bottom - y + barWidth / 2,
+    );
+    expect(heights).toEqual(
+      levels.map(level => expect.closeTo(level ? fullHeight : barWidth, -1)),
+    );
   });
 
   test('silence is a flat line across the whole width', () => {

@@ -11,6 +11,9 @@ import {useRadialGradient} from '../gradients';
 import {buildFacetPaths} from './ballGeometry';
 import {getRotation} from './rotation';
 
+// The ball is redrawn only when its surface has moved this many points, which at
+// a typical tempo is every second frame.
+const REDRAW_DISTANCE = 0.7;
 const SHADING_STOPS = [
   [0, COLORS.text, 0.25],
   [0.35, COLORS.text, 0],
@@ -43,8 +46,10 @@ export function Ball({clock, ball}) {
   };
   const shading = useRadialGradient(SHADING_STOPS, SHADING_GEOMETRY);
 
-  // A separate value, so that a ball that does not turn is not rebuilt.
-  const rotation = useDerivedValue(() => getRotation(clock.get()));
+  const angleStep = REDRAW_DISTANCE / ball.radius;
+  const rotation = useDerivedValue(
+    () => angleStep * Math.round(getRotation(clock.get()) / angleStep),
+  );
   const paths = useDerivedValue(() => buildFacetPaths(rotation.get(), radius));
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: Math.sqrt(clock.get().intensity),

@@ -5,9 +5,6 @@ import {Sprite} from '../Sprite';
 import {useRadialGradient} from '../gradients';
 import {projectColumn} from './reflectionGeometry';
 
-// The spots are soft, so their bitmap needs only half the resolution.
-const UPSCALE = 2;
-
 const getSpotStops = color => [
   [0.3, color, 1],
   [0.48, color, 0.7],
@@ -37,8 +34,8 @@ export function ReflectionColumn({clock, ball, column}) {
         // Moves the origin of the scaling to the height of the ball.
         {translateY: centerOffsetY * (stretch - 1)},
         // An oblique ray widens its spot by the same factor again.
-        {scaleX: UPSCALE * stretch * stretch},
-        {scaleY: UPSCALE * stretch},
+        {scaleX: stretch * stretch},
+        {scaleY: stretch},
       ],
     };
   });
@@ -47,9 +44,9 @@ export function ReflectionColumn({clock, ball, column}) {
     <Sprite
       x={ball.x}
       y={height / 2}
-      width={width / UPSCALE}
-      height={height / UPSCALE}
-      unitsPerPoint={UPSCALE}
+      width={width}
+      height={height}
+
       style={animatedStyle}>
       <Defs>
         {plainGradient.definition}

@@ -8,7 +8,8 @@ import {Ring} from '../Ring';
 import {Corona} from './Corona';
 import {styles} from './style';
 
-const STROKE_RATIO = 0.042;
+const RING_STROKE_RATIO = 0.044;
+const TRACK_STROKE_RATIO = 0.032;
 const BEAT_GROWTH = 0.085;
 const DEGREES_PER_BEAT = 22.5;
 
@@ -16,7 +17,6 @@ const selectHasBpm = state => selectDisplayedBpm(state) !== null;
 
 export function Pulse({clock, layout}) {
   const {centerX, centerY, radius} = layout;
-  const strokeWidth = STROKE_RATIO * radius;
   const hasBpm = useSelector(selectHasBpm);
 
   const discStyle = useAnimatedStyle(() => ({
@@ -50,10 +50,14 @@ export function Pulse({clock, layout}) {
       <Outline
         layout={layout}
         color={COLORS.surfaceHigh}
-        strokeWidth={strokeWidth}
+        strokeWidth={TRACK_STROKE_RATIO * radius}
         style={[styles.disc, discStyle]}
       />
-      <Ring layout={layout} strokeWidth={strokeWidth} style={ringStyle} />
+      <Ring
+        layout={layout}
+        strokeWidth={RING_STROKE_RATIO * radius}
+        style={ringStyle}
+      />
     </>
   );
 }

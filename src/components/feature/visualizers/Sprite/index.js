@@ -1,6 +1,10 @@
+import {PixelRatio, View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 import {styles} from './style';
+
+// On a 3× screen this more than halves the pixels to rasterize and upload.
+const MAX_PIXEL_RATIO = 2;
 
 /**
  * An SVG centred on (x, y), with the origin of its coordinates at that centre.
@@ -15,18 +19,27 @@ export function Sprite({
   style,
   children,
 }) {
-  // react-native-svg truncates fractional sizes.
-  const size = {width: Math.ceil(width), height: Math.ceil(height)};
-  const position = {left: x - size.width / 2, top: y - size.height / 2};
-  const viewBox = [-size.width / 2, -size.height / 2, size.width, size.height]
+  const frame = {left: x - width / 2, top: y - height / 2, width, height};
+  const viewBox = [-width / 2, -height / 2, width, height]
     .map(points => points * unitsPerPoint)
     .join(' ');
+  const resolution = Math.min(1, MAX_PIXEL_RATIO / PixelRatio.get());
+  // react-native-svg truncates fractional sizes.
+  const svgWidth = Math.ceil(resolution * width);
+  const svgHeight = Math.ceil(resolution * height);
+  const transform = [{scaleX: width / svgWidth}, {scaleY: height / svgHeight}];
 
   return (
-    <Animated.View style={[styles.sprite, position, size, style]}>
-      <Svg {...size} viewBox={viewBox}>
-        {children}
-      </Svg>
+    <Animated.View style={[styles.sprite, frame, style]}>
+      <View style={{transform}}>
+        <Svg
+          width={svgWidth}
+          height={svgHeight}
+          viewBox={viewBox}
+          preserveAspectRatio="none">
+          {children}
+        </Svg>
+      </View>
     </Animated.View>
   );
 }

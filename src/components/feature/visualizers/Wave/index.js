@@ -21,6 +21,15 @@ export function Wave({clock, layout, isActive}) {
 
   return (
     <>
+      {/* The spectrum's mask is opaque, so the glows go on top. */}
+      <Spectrum
+        clock={clock}
+        isActive={isActive}
+        x={centerX}
+        y={spectrumY}
+        width={width - 2 * SPACING.lg}
+        height={spectrumHeight}
+      />
       <BeatGlow
         clock={clock}
         color={COLORS.pink}
@@ -48,14 +57,6 @@ export function Wave({clock, layout, isActive}) {
         y={waveformY}
         width={width}
         height={fitHeight(readout.top - top, WAVEFORM_HEIGHT)}
-      />
-      <Spectrum
-        clock={clock}
-        isActive={isActive}
-        x={centerX}
-        y={spectrumY}
-        width={width - 2 * SPACING.lg}
-        height={spectrumHeight}
       />
     </>
   );
