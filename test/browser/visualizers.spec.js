@@ -87,7 +87,7 @@ test('turning on reduce motion leaves only a glow', async ({openApp}) => {
     await page.clock.runFor(1000);
     const surface = page.getByTestId(/^visualizer-/);
     const previousMarkup = await surface.innerHTML();
-    await page.clock.runFor(250);
+    await page.clock.runFor(750);
     const markup = await surface.innerHTML();
 
     const opacityPattern = /opacity: [^;]+;/g;

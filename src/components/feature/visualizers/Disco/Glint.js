@@ -23,6 +23,9 @@ export function Glint({clock, ball, glintIndex}) {
 
   const animatedStyle = useAnimatedStyle(() => {
     const {beatCount, intensity, pulse} = clock.get();
+    if (pulse === 0) {
+      return {opacity: 0};
+    }
     const angle =
       2 * Math.PI * (getRandom(beatCount, 30) + glintIndex / GLINT_COUNT);
     const distance =
