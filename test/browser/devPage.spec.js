@@ -19,6 +19,9 @@ test('the dev server runs the app on loopback', async ({openApp}) => {
   const server = await createServer({
     configFile: VITE_CONFIG_PATH,
     logLevel: 'error',
+    // A cold cache of its own, so that a running `npm run dev` is not disturbed.
+    cacheDir: '../node_modules/.vite-test',
+    optimizeDeps: {force: true},
     server: {watch: null},
   });
   await server.listen();
