@@ -5,7 +5,7 @@ import {getRandom, getRandomBetween} from '../random';
 // Two bursts overlap, and each is made of clusters of a few sparks, so that
 // over a hundred sparks need only CLUSTER_COUNT animated views.
 const BURST_COUNT = 2;
-const CLUSTERS_PER_BURST = 14;
+const CLUSTERS_PER_BURST = 11;
 export const CLUSTER_COUNT = BURST_COUNT * CLUSTERS_PER_BURST;
 
 // Distances relative to the layout's radius.

@@ -1,10 +1,10 @@
 import {getRandom, getRandomBetween} from '../random';
 import {createRange} from '../range';
 
-export const CLUSTER_SIZE = {width: 124, height: 84};
+export const CLUSTER_SIZE = {width: 124, height: 104};
 
-const SPARKS_PER_CLUSTER = 5;
-const SPREAD = 56;
+const SPARKS_PER_CLUSTER = 7;
+const SPREAD = 76;
 // Sparks fly toward +x and point away from an origin this far behind them.
 const ORIGIN_DISTANCE = 190;
 

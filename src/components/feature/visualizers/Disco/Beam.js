@@ -13,9 +13,9 @@ const STOPS = [
 ];
 
 /** The ray from the ball to one spot of `column`. */
-export function Beam({clock, ball, column}) {
+export function Beam({clock, ball, column, spotIndex}) {
   const {index, wallDistance} = column;
-  const {x: spotX, y: spotY, radius: spotRadius} = column.beamSpot;
+  const {x: spotX, y: spotY, radius: spotRadius} = column.spots[spotIndex];
   const gradient = useLinearGradient(STOPS);
 
   const animatedStyle = useAnimatedStyle(() => {
@@ -28,7 +28,7 @@ export function Beam({clock, ball, column}) {
     const x = columnX + spotX * stretch * stretch;
     const y = spotY * stretch;
     return {
-      opacity: intensity * edgeFade * (0.2 + 0.35 * flash),
+      opacity: intensity * edgeFade * (0.25 + 0.4 * flash),
       transform: [
         {translateX: x / 2},
         {translateY: y / 2},

@@ -6,7 +6,7 @@ import {getGlowStops, useRadialGradient} from '../gradients';
 import {getRandom, getRandomBetween} from '../random';
 
 // The radius of each glint at its peak, relative to the ball's.
-const SIZE_RATIOS = [0.85, 0.5, 0.36];
+const SIZE_RATIOS = [0.85, 0.5];
 export const GLINT_COUNT = SIZE_RATIOS.length;
 
 const TWIST_DEGREES = 30;

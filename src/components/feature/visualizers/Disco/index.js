@@ -14,6 +14,13 @@ import {styles} from './style';
 
 const MIN_BALL_RADIUS = 32;
 const MAX_BALL_RATIO = 0.45;
+const BEAM_TARGETS = [
+  {columnIndex: 0, spotIndex: 7},
+  {columnIndex: 2, spotIndex: 3},
+  {columnIndex: 3, spotIndex: 0},
+  {columnIndex: 4, spotIndex: 6},
+  {columnIndex: 6, spotIndex: 3},
+];
 
 /** The ball hangs above the readout; on a short screen it rises into the header. */
 function getBallGeometry(layout) {
@@ -57,8 +64,14 @@ export function Disco({clock, layout}) {
         radiusX={2.6 * ball.radius}
         radiusY={2.6 * ball.radius}
       />
-      {columns.map(column => (
-        <Beam key={column.index} clock={clock} ball={ball} column={column} />
+      {BEAM_TARGETS.map(({columnIndex, spotIndex}) => (
+        <Beam
+          key={columnIndex}
+          clock={clock}
+          ball={ball}
+          column={columns[columnIndex]}
+          spotIndex={spotIndex}
+        />
       ))}
       {columns.map(column => (
         <ReflectionColumn

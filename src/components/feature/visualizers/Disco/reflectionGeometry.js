@@ -2,8 +2,8 @@ import {getRandom, getRandomBetween} from '../random';
 import {createRange} from '../range';
 import {getRotation} from './rotation';
 
-const COLUMN_COUNT = 10;
-const SPOTS_PER_COLUMN = 7;
+const COLUMN_COUNT = 8;
+const SPOTS_PER_COLUMN = 8;
 // A column enters and leaves the screen at this angle from the wall's normal.
 const MAX_AZIMUTH = 0.8;
 // Spot sizes are relative to the layout's radius.
@@ -40,7 +40,6 @@ export function createColumns(layout, ball) {
     return {
       index,
       spots,
-      beamSpot: spots[(3 * index) % SPOTS_PER_COLUMN],
       wallDistance,
       width: 2 * (maxSpotRadius + maxOffsetX),
       height,
