@@ -13,7 +13,7 @@ export const createStore = storage =>
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: {extraArgument: {storage}},
-        // Both development checks traverse every saved reading on each action.
+        // Both development checks traverse every loaded reading on each action.
         immutableCheck: false,
         serializableCheck: false,
       }),

@@ -8,8 +8,7 @@ const CONFIDENCE_LEVELS = [
 
 // Rounds down, so that 0.497 ("Beat unclear") never reads as the 50% threshold.
 // The epsilon keeps 0.29 * 100 = 28.999… at 29.
-export const getConfidencePercent = confidence =>
-  Math.floor(confidence * 100 + 1e-9);
+const getConfidencePercent = confidence => Math.floor(confidence * 100 + 1e-9);
 
 export const formatConfidence = confidence =>
   `${getConfidencePercent(confidence)}%`;

@@ -1,15 +1,8 @@
 import {StyleSheet} from 'react-native';
-import {
-  COLORS,
-  PRESSED_OPACITY,
-  RADII,
-  SPACING,
-} from '../../../../constants/theme';
+import {COLORS, RADII, SPACING} from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
-  row: {flexDirection: 'row'},
-  option: {flex: 1, alignItems: 'center', gap: SPACING.xs},
-  pressed: {opacity: PRESSED_OPACITY},
+  option: {alignItems: 'center', gap: SPACING.xs},
   circle: {
     width: 46,
     height: 46,
