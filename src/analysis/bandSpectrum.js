@@ -1,5 +1,6 @@
-import {BIN_COUNT, FFT_SIZE, HANN_WINDOW, createFft} from './fft';
+import {FFT_SIZE, HANN_WINDOW, createFft} from './fft';
 import {EPSILON, clamp} from './math';
+import {ANALYSIS_RATE} from './timeBase';
 
 export const BAND_COUNT = 64;
 
@@ -10,12 +11,8 @@ const DISPLAY_CEILING_DB = -12;
 const FULL_SCALE_POWER = (FFT_SIZE / 4) ** 2;
 
 /** Returns the first bin of each band, then the end bin: log-spaced, at least one bin wide. */
-function computeBandEdges(sampleRate) {
-  const endBin = clamp(
-    Math.round((MAX_FREQUENCY_HZ * FFT_SIZE) / sampleRate),
-    BAND_COUNT + 1,
-    BIN_COUNT,
-  );
+function computeBandEdges() {
+  const endBin = Math.round((MAX_FREQUENCY_HZ * FFT_SIZE) / ANALYSIS_RATE);
   const edges = new Uint16Array(BAND_COUNT + 1);
   edges[0] = 1;
   for (let band = 0; band < BAND_COUNT; band++) {
@@ -27,9 +24,9 @@ function computeBandEdges(sampleRate) {
 }
 
 /** Reduces a frame to the power of 64 bands, relative to full scale. */
-export function createBandSpectrum(sampleRate) {
+export function createBandSpectrum() {
   const fft = createFft();
-  const edges = computeBandEdges(sampleRate);
+  const edges = computeBandEdges();
   const binPowers = new Float64Array(edges[BAND_COUNT]);
   const bandPowers = new Float64Array(BAND_COUNT);
   const displayLevels = new Float32Array(BAND_COUNT);

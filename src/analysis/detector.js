@@ -2,84 +2,42 @@ import {BPM_RANGES} from '../constants/bpmRanges';
 import {STATUS} from '../constants/status';
 import {createAutoGain} from './autoGain';
 import {createBandSpectrum} from './bandSpectrum';
-import {HOP_SIZE, createFramer} from './framer';
+import {createFramer} from './framer';
 import {createLimiter} from './limiter';
 import {createOnsetPicker} from './onsetPicker';
+import {createResampler} from './resampler';
 import {createSilenceGate} from './silenceGate';
-import {createSpectralFlux} from './spectralFlux';
-import {estimateTempo} from './tempoEstimator';
-import {MIN_CLEAR_CONFIDENCE, getNextDisplayedBpm} from './updateRule';
+import {createTempoTracker} from './tempoTracker';
+import {ANALYSIS_RATE, HOP_MS} from './timeBase';
+import {validateOptions} from './validateOptions';
 
-const MIN_SAMPLE_RATE = 8000;
-const MAX_SAMPLE_RATE = 192000;
-const WINDOW_MS = 6000;
-const ESTIMATE_INTERVAL_MS = 4000;
 const CLIPPING_HOLD_MS = 1000;
 
-function validateOptions({sampleRate, bpmRange}) {
-  if (
-    !Number.isFinite(sampleRate) ||
-    sampleRate < MIN_SAMPLE_RATE ||
-    sampleRate > MAX_SAMPLE_RATE
-  ) {
-    throw new RangeError(
-      `sampleRate must be a number from ${MIN_SAMPLE_RATE} to ${MAX_SAMPLE_RATE}, received ${sampleRate}`,
-    );
-  }
-  const rangeNames = Object.keys(BPM_RANGES);
-  if (!rangeNames.includes(bpmRange)) {
-    throw new RangeError(
-      `bpmRange must be one of ${rangeNames.join(', ')}, received ${bpmRange}`,
-    );
-  }
-}
-
+/**
+ * Returns `push(samples)`, which takes raw mono samples in chunks of any
+ * length, and `state`, which each push updates in place (docs/detector.md).
+ */
 export function createDetector({sampleRate, bpmRange} = {}) {
   validateOptions({sampleRate, bpmRange});
-  const hopSeconds = HOP_SIZE / sampleRate;
-  const hopMs = 1000 * hopSeconds;
-  const framer = createFramer(sampleRate, processFrame);
-  const autoGain = createAutoGain(hopSeconds);
-  const limiter = createLimiter(hopSeconds);
-  const silenceGate = createSilenceGate(hopSeconds);
-  const bandSpectrum = createBandSpectrum(sampleRate);
-  const spectralFlux = createSpectralFlux();
-  const onsetPicker = createOnsetPicker(hopSeconds);
-  const envelope = new Float64Array(Math.floor(WINDOW_MS / hopMs));
+  const framer = createFramer(processFrame);
+  const input =
+    sampleRate === ANALYSIS_RATE
+      ? framer
+      : createResampler(sampleRate, framer.pushChunk);
+  const autoGain = createAutoGain();
+  const limiter = createLimiter();
+  const silenceGate = createSilenceGate();
+  const bandSpectrum = createBandSpectrum();
+  const onsetPicker = createOnsetPicker();
+  let tempoTracker = createTempoTracker(BPM_RANGES[bpmRange]);
   let sampleCount = 0;
+  let estimateCount = 0;
   let frameTimeMs = 0;
   let lastClipAt = -Infinity;
-  let nextEstimateMs = WINDOW_MS;
+  let isSilent = false;
 
+  // The two arrays are computed on demand, so they cost nothing while nothing is drawn.
   const state = {
-    status: STATUS.WARMUP,
-    displayedBpm: null,
-    candidateBpm: null,
-    confidence: 0,
-    estimateCount: 0,
-    elapsedMs: 0,
-    audioTimeMs: 0,
-    lastBeatAt: 0,
-    beatPeriodMs: null,
-    beatPhase: 0,
-    get lastOnsetAt() {
-      return onsetPicker.lastOnsetAt;
-    },
-    get onsetStrength() {
-      return onsetPicker.onsetStrength;
-    },
-    get gain() {
-      return autoGain.gain;
-    },
-    get inputRms() {
-      return autoGain.inputRms;
-    },
-    get outputRms() {
-      return limiter.getOutputRms();
-    },
-    get isClipping() {
-      return frameTimeMs - lastClipAt < CLIPPING_HOLD_MS;
-    },
     get spectrum() {
       return bandSpectrum.getDisplayLevels(autoGain.gain);
     },
@@ -88,68 +46,64 @@ export function createDetector({sampleRate, bpmRange} = {}) {
     },
   };
 
-  function enterSilence() {
-    state.status = STATUS.SILENT;
-    state.displayedBpm = null;
-    state.candidateBpm = null;
-    state.confidence = 0;
-    state.beatPeriodMs = null;
-    state.beatPhase = 0;
-    state.elapsedMs = 0;
-    nextEstimateMs = WINDOW_MS;
-  }
-
-  function applyEstimate({bpm, confidence, beatAgeMs}) {
-    state.estimateCount++;
-    state.candidateBpm = bpm;
-    state.confidence = confidence;
-    if (confidence < MIN_CLEAR_CONFIDENCE) {
-      state.status = STATUS.UNCERTAIN;
-      return;
+  function processSound(bandPowers) {
+    autoGain.adjustGain();
+    const flux = tempoTracker.pushBands(
+      bandPowers,
+      autoGain.inputRms,
+      frameTimeMs,
+    );
+    onsetPicker.pushFlux(flux, autoGain.inputRms, frameTimeMs);
+    if (tempoTracker.isEstimateDue()) {
+      tempoTracker.runEstimate(frameTimeMs);
+      estimateCount++;
     }
-    state.status = STATUS.LOCKED;
-    state.displayedBpm = getNextDisplayedBpm(state.displayedBpm, bpm);
-    state.beatPeriodMs = 60000 / bpm;
-    state.lastBeatAt = frameTimeMs - beatAgeMs;
   }
 
   function processFrame(frame) {
-    frameTimeMs += hopMs;
+    frameTimeMs += HOP_MS;
     if (frame.hasClipped) {
       lastClipAt = frameTimeMs;
     }
     autoGain.measureInput(frame.hopPower);
     limiter.limitFrame(frame, autoGain.gain);
     const bandPowers = bandSpectrum.computeBandPowers(frame.samples);
-    const flux = spectralFlux.computeFlux(bandPowers, autoGain.inputRms);
-    if (silenceGate.detectSilence(frame.hopPower, autoGain.gain)) {
-      enterSilence();
-      return;
+
+    const wasSilent = isSilent;
+    isSilent = silenceGate.detectSilence(frame.hopPower, autoGain.gain);
+    if (!isSilent) {
+      processSound(bandPowers);
+    } else if (!wasSilent) {
+      tempoTracker = createTempoTracker(BPM_RANGES[bpmRange]);
     }
-    if (state.status === STATUS.SILENT) {
-      state.status = STATUS.WARMUP;
-    }
-    autoGain.adjustGain();
-    onsetPicker.pushFlux(flux, frameTimeMs);
-    envelope.copyWithin(0, 1);
-    envelope[envelope.length - 1] = flux;
-    state.elapsedMs += hopMs;
-    if (state.elapsedMs >= nextEstimateMs) {
-      nextEstimateMs += ESTIMATE_INTERVAL_MS;
-      applyEstimate(estimateTempo(envelope, hopSeconds, BPM_RANGES[bpmRange]));
-    }
+  }
+
+  function updateState() {
+    const {reading, beatTracker} = tempoTracker;
+    state.status = isSilent ? STATUS.SILENT : reading.status;
+    state.displayedBpm = reading.displayedBpm;
+    state.candidateBpm = reading.candidateBpm;
+    state.confidence = reading.confidence;
+    state.elapsedMs = reading.elapsedMs;
+    state.estimateCount = estimateCount;
+    state.audioTimeMs = (1000 * sampleCount) / sampleRate;
+    state.lastBeatAt = beatTracker.getLastBeatTime(state.audioTimeMs);
+    state.beatPeriodMs = beatTracker.getPeriodMs();
+    state.beatPhase = beatTracker.getPhase(state.audioTimeMs);
+    state.lastOnsetAt = onsetPicker.lastOnsetAt;
+    state.onsetStrength = onsetPicker.onsetStrength;
+    state.gain = autoGain.gain;
+    state.inputRms = autoGain.inputRms;
+    state.outputRms = limiter.getOutputRms();
+    state.isClipping = frameTimeMs - lastClipAt < CLIPPING_HOLD_MS;
   }
 
   function push(samples) {
-    framer.pushChunk(samples);
+    input.pushChunk(samples);
     sampleCount += samples.length;
-    state.audioTimeMs = (1000 * sampleCount) / sampleRate;
-    if (state.beatPeriodMs !== null) {
-      const beats = (state.audioTimeMs - state.lastBeatAt) / state.beatPeriodMs;
-      state.lastBeatAt += Math.floor(beats) * state.beatPeriodMs;
-      state.beatPhase = beats - Math.floor(beats);
-    }
+    updateState();
   }
 
+  updateState();
   return {push, state};
 }

@@ -1,18 +1,17 @@
 import {FFT_SIZE} from './fft';
 import {clamp} from './math';
-
-export const HOP_SIZE = FFT_SIZE / 2;
+import {ANALYSIS_RATE, HOP_SIZE} from './timeBase';
 
 const CLIPPING_AMPLITUDE = 0.999;
 const DC_CUTOFF_HZ = 10;
+const DC_SMOOTHING = (2 * Math.PI * DC_CUTOFF_HZ) / ANALYSIS_RATE;
 
 /**
  * Cuts a stream of chunks into half-overlapping frames with no DC offset, and
  * calls `onFrame` with the same `frame` object once per hop. This frame is the
  * only audio that the detector holds.
  */
-export function createFramer(sampleRate, onFrame) {
-  const dcSmoothing = (2 * Math.PI * DC_CUTOFF_HZ) / sampleRate;
+export function createFramer(onFrame) {
   const pendingHop = new Float32Array(HOP_SIZE);
   const frame = {
     samples: new Float32Array(FFT_SIZE),
@@ -30,7 +29,7 @@ export function createFramer(sampleRate, onFrame) {
   function appendSamples(chunk, startIndex, endIndex) {
     // Hermes keeps local variables in registers, unlike captured ones.
     const hop = pendingHop;
-    const smoothing = dcSmoothing;
+    const smoothing = DC_SMOOTHING;
     const clippingPower = CLIPPING_AMPLITUDE * CLIPPING_AMPLITUDE;
     let count = pendingCount;
     let energy = pendingEnergy;

@@ -1,12 +1,11 @@
-import {HOP_SIZE} from './framer';
-import {EPSILON, convertDbToAmplitude, getSmoothingFactor} from './math';
+import {EPSILON, convertDbToAmplitude} from './math';
+import {HOP_SIZE, getSmoothingFactor} from './timeBase';
 
 const CEILING = convertDbToAmplitude(-1);
-const METER_TIME_CONSTANT_SECONDS = 0.6;
+const METER_SMOOTHING = getSmoothingFactor(0.6);
 
 /** Lowers the gain of any hop whose peak would exceed the ceiling, and meters the result. */
-export function createLimiter(hopSeconds) {
-  const smoothing = getSmoothingFactor(hopSeconds, METER_TIME_CONSTANT_SECONDS);
+export function createLimiter() {
   const waveform = new Float32Array(HOP_SIZE);
   let limitedGain = 1;
   let outputPower = 0;
@@ -14,7 +13,7 @@ export function createLimiter(hopSeconds) {
   function limitFrame({hopPower, hopPeak}, gain) {
     limitedGain = Math.min(gain, CEILING / (hopPeak + EPSILON));
     outputPower +=
-      smoothing * (hopPower * limitedGain * limitedGain - outputPower);
+      METER_SMOOTHING * (hopPower * limitedGain * limitedGain - outputPower);
   }
 
   function getWaveform(hopSamples) {

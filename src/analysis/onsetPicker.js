@@ -1,19 +1,17 @@
-import {getSmoothingFactor} from './math';
+import {LOUDNESS_EXPONENT} from './spectralFlux';
+import {HOP_MS, getSmoothingFactor} from './timeBase';
 
-const MEAN_TIME_CONSTANT_SECONDS = 1;
-const PEAK_TIME_CONSTANT_SECONDS = 3;
+const MEAN_SMOOTHING = getSmoothingFactor(1);
+const PEAK_RELEASE = getSmoothingFactor(3);
 const MIN_INTERVAL_MS = 100;
 const THRESHOLD_RATIO = 1.6;
-const THRESHOLD_OFFSET = 0.1;
+// A steady tone's flux ripples by up to this share of its loudness.
+const RIPPLE_RATIO = 0.5;
+// A peak is recognised one hop after its frame, which ends a hop after the sound.
+const LATENCY_MS = 2 * HOP_MS;
 
-/** Picks the distinct peaks of the spectral flux, for the visualizers. */
-export function createOnsetPicker(hopSeconds) {
-  const meanSmoothing = getSmoothingFactor(
-    hopSeconds,
-    MEAN_TIME_CONSTANT_SECONDS,
-  );
-  const peakDecay =
-    1 - getSmoothingFactor(hopSeconds, PEAK_TIME_CONSTANT_SECONDS);
+/** Picks the distinct peaks of the loudness flux, for the visualizers. */
+export function createOnsetPicker() {
   let hopCount = 0;
   let meanFlux = 0;
   let peakFlux = 0;
@@ -22,18 +20,20 @@ export function createOnsetPicker(hopSeconds) {
   const picker = {
     lastOnsetAt: 0,
     onsetStrength: 0,
-    pushFlux(flux, timeMs) {
+    pushFlux(flux, inputRms, timeMs) {
+      const rippleFlux = RIPPLE_RATIO * inputRms ** (2 * LOUDNESS_EXPONENT);
+      const onsetAt = timeMs - LATENCY_MS;
       const isOnset =
         flux < previousFlux &&
-        previousFlux > THRESHOLD_RATIO * meanFlux + THRESHOLD_OFFSET &&
-        timeMs - picker.lastOnsetAt >= MIN_INTERVAL_MS;
+        previousFlux > THRESHOLD_RATIO * meanFlux + rippleFlux &&
+        onsetAt - picker.lastOnsetAt >= MIN_INTERVAL_MS;
       if (isOnset) {
-        picker.lastOnsetAt = timeMs;
+        picker.lastOnsetAt = onsetAt;
         picker.onsetStrength = previousFlux / peakFlux;
       }
       hopCount++;
-      meanFlux += Math.max(meanSmoothing, 1 / hopCount) * (flux - meanFlux);
-      peakFlux = Math.max(flux, peakFlux * peakDecay);
+      meanFlux += Math.max(MEAN_SMOOTHING, 1 / hopCount) * (flux - meanFlux);
+      peakFlux = Math.max(flux, peakFlux * (1 - PEAK_RELEASE));
       previousFlux = flux;
     },
   };

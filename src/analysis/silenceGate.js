@@ -1,4 +1,5 @@
-import {convertDbToPower, getSmoothingFactor} from './math';
+import {convertDbToPower} from './math';
+import {HOP_SECONDS, getSmoothingFactor} from './timeBase';
 
 const SILENCE_POWER = convertDbToPower(-55);
 const SILENCE_SECONDS = 3;
@@ -7,22 +8,13 @@ const RISE_OVER_ROOM = convertDbToPower(10);
 // After digital silence, the converter's own noise must not count as a rise.
 const MIN_ROOM_POWER = convertDbToPower(-85);
 // Short, so that the hits of very quiet music still count as sound.
-const BLOCK_SECONDS = 0.045;
-const SOUND_TIME_CONSTANT_SECONDS = 3;
-const ROOM_TIME_CONSTANT_SECONDS = 0.4;
+const BLOCK_HOPS = 4;
+const BLOCK_SECONDS = BLOCK_HOPS * HOP_SECONDS;
+const SOUND_SMOOTHING = getSmoothingFactor(3, BLOCK_SECONDS);
+const ROOM_SMOOTHING = getSmoothingFactor(0.4, BLOCK_SECONDS);
 
 /** Decides from the raw level and the gain whether the input is silent. */
-export function createSilenceGate(hopSeconds) {
-  const hopsPerBlock = Math.max(1, Math.round(BLOCK_SECONDS / hopSeconds));
-  const blockSeconds = hopsPerBlock * hopSeconds;
-  const soundSmoothing = getSmoothingFactor(
-    blockSeconds,
-    SOUND_TIME_CONSTANT_SECONDS,
-  );
-  const roomSmoothing = getSmoothingFactor(
-    blockSeconds,
-    ROOM_TIME_CONSTANT_SECONDS,
-  );
+export function createSilenceGate() {
   let hopCount = 0;
   let powerSum = 0;
   let quietSeconds = 0;
@@ -39,11 +31,11 @@ export function createSilenceGate(hopSeconds) {
   function detectSilenceStart(power, gain) {
     if (!isQuiet(power, gain)) {
       quietSeconds = 0;
-      soundPower += soundSmoothing * (power - soundPower);
+      soundPower += SOUND_SMOOTHING * (power - soundPower);
       return;
     }
-    quietSeconds += blockSeconds;
-    quietPower += roomSmoothing * (power - quietPower);
+    quietSeconds += BLOCK_SECONDS;
+    quietPower += ROOM_SMOOTHING * (power - quietPower);
     roomPower = quietPower;
     isSilent = quietSeconds >= SILENCE_SECONDS;
   }
@@ -56,7 +48,7 @@ export function createSilenceGate(hopSeconds) {
       return;
     }
     // The room level only falls, so that a slow fade-in also ends the silence.
-    quietPower += roomSmoothing * (power - quietPower);
+    quietPower += ROOM_SMOOTHING * (power - quietPower);
     roomPower = Math.min(roomPower, quietPower);
   }
 
@@ -64,7 +56,7 @@ export function createSilenceGate(hopSeconds) {
   function detectSilence(hopPower, gain) {
     powerSum += hopPower;
     hopCount++;
-    if (hopCount === hopsPerBlock) {
+    if (hopCount === BLOCK_HOPS) {
       if (isSilent) {
         detectSilenceEnd(powerSum / hopCount);
       } else {

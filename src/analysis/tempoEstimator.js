@@ -1,106 +1,89 @@
-import {EPSILON, clamp, interpolateAt} from './math';
+import {
+  collectEvidence,
+  computeConfidence,
+  measurePeak,
+  predictChanceLevel,
+} from './confidence';
+import {chooseOctave} from './octave';
+import {refineLag} from './refineLag';
+import {createTempoPosterior} from './tempoPosterior';
+import {getCandidateBpm, scoreCandidates} from './tempoScores';
+import {createTickFeedbackDetector} from './tickFeedback';
+import {convertBpmToLag, convertLagToBpm} from './timeBase';
+import {isClearEstimate, isSameTempo} from './updateRule';
 
-const CHANCE_CORRELATION = 0.27;
+// Factors on the chance level. A candidate that earlier windows helped to pick
+// may only repeat their error, and replacing a number needs the most proof.
+const CHANGED_MUSIC_FACTOR = 0.7;
+const SAME_MUSIC_FACTOR = 2.5;
+const JUMP_FACTOR = 20;
+const FEEDBACK_FACTOR = 1e4;
+// Each unclear estimate raises the jump factor to this power, so that a stale number gives way.
+const JUMP_DECAY = 0.75;
 
-function computeAutocorrelation(envelope) {
-  const {length} = envelope;
-  const mean = envelope.reduce((sum, value) => sum + value, 0) / length;
-  const centered = envelope.map(
-    (value, index) =>
-      0.5 * value +
-      0.25 * ((envelope[index - 1] ?? mean) + (envelope[index + 1] ?? mean)) -
-      mean,
-  );
-  const correlation = centered.map((_, lag) => {
-    let sum = 0;
-    for (let index = lag; index < length; index++) {
-      sum += centered[index] * centered[index - lag];
-    }
-    return sum / (length - lag);
-  });
-  const variance = correlation[0] + 0.002;
-  return correlation.map(value => value / variance);
-}
+/** Turns each measured window into a tempo and its confidence. */
+export function createTempoEstimator(range, weights) {
+  const posterior = createTempoPosterior();
+  const {detectFeedback} = createTickFeedbackDetector();
+  let isFirstWindow = true;
+  let lastClearBpm = null;
+  let jumpFactor = 1;
 
-function refineLag(correlation, initialLag) {
-  let lag = initialLag;
-  let numerator = 0;
-  let denominator = 0;
-  for (
-    let multiple = 1;
-    multiple * lag < 0.75 * correlation.length;
-    multiple++
-  ) {
-    let index = Math.round(multiple * lag);
-    if (correlation[index + 1] > correlation[index]) {
-      index++;
-    } else if (correlation[index - 1] > correlation[index]) {
-      index--;
+  function getChanceFactor(bpm, hasMusicChanged) {
+    if (hasMusicChanged) {
+      return CHANGED_MUSIC_FACTOR;
     }
-    const [left, peak, right] = correlation.subarray(index - 1, index + 2);
-    if (peak > 0 && peak > left && peak >= right) {
-      const position =
-        index + (0.5 * (left - right)) / (left - 2 * peak + right);
-      numerator += peak * multiple * position;
-      denominator += peak * multiple * multiple;
-      lag = numerator / denominator;
+    if (isFirstWindow) {
+      return 1;
     }
-  }
-  return lag;
-}
-
-function findBeatAge(envelope, lag) {
-  let bestAge = 0;
-  let bestSum = -Infinity;
-  for (let age = 0; age < lag; age++) {
-    let sum = 0;
-    for (let index = envelope.length - 1 - age; index >= 0; index -= lag) {
-      sum += envelope[Math.round(index)];
-    }
-    if (sum > bestSum) {
-      bestSum = sum;
-      bestAge = age;
-    }
-  }
-  return bestAge;
-}
-
-/** Estimates tempo, confidence and beat position from one window of the onset envelope. */
-export function estimateTempo(envelope, hopSeconds, {minBpm, maxBpm}) {
-  const correlation = computeAutocorrelation(envelope);
-  const getLag = bpm => 60 / bpm / hopSeconds;
-  let bestBpm = minBpm;
-  let bestScore = -Infinity;
-  for (let bpm = minBpm; bpm <= maxBpm; bpm += 0.5) {
-    const score = [0.5, 1, 2, 3, 4].reduce(
-      (sum, multiple) =>
-        sum + interpolateAt(correlation, multiple * getLag(bpm)),
-      0,
+    return (
+      SAME_MUSIC_FACTOR * (isSameTempo(bpm, lastClearBpm) ? 1 : jumpFactor)
     );
-    if (score > bestScore) {
-      bestScore = score;
-      bestBpm = bpm;
+  }
+
+  function estimateTempo(measurement) {
+    const {correlation, onsetAmplitude} = measurement;
+    const {candidate, logOdds, hasMusicChanged} = posterior.pickCandidate(
+      scoreCandidates(correlation, weights.metreTemplates),
+    );
+    if (hasMusicChanged) {
+      lastClearBpm = null;
+      jumpFactor = 1;
     }
+    const lag = refineLag(
+      measurement,
+      convertBpmToLag(getCandidateBpm(candidate)),
+    );
+    const bpm = chooseOctave({
+      bpm: convertLagToBpm(lag),
+      measurement,
+      displayedBpm: lastClearBpm,
+      range,
+    });
+
+    const peak = measurePeak(correlation, lag);
+    const evidence = collectEvidence(measurement, {
+      lag: convertBpmToLag(bpm),
+      peak: peak.peak,
+      logOdds,
+    });
+    const chanceFactor = detectFeedback(bpm, onsetAmplitude)
+      ? FEEDBACK_FACTOR
+      : getChanceFactor(bpm, hasMusicChanged);
+    const confidence = computeConfidence(
+      peak,
+      chanceFactor * predictChanceLevel(evidence, weights.chanceLevel),
+    );
+
+    isFirstWindow = false;
+    if (isClearEstimate(confidence)) {
+      lastClearBpm = bpm;
+      jumpFactor = JUMP_FACTOR;
+    } else {
+      jumpFactor **= JUMP_DECAY;
+    }
+    return {bpm, confidence, peak, evidence};
   }
-  const lag = refineLag(correlation, getLag(bestBpm));
-  const peak = interpolateAt(correlation, lag);
-  const hasSubdivision = interpolateAt(correlation, lag / 2) > 0.15 * peak;
-  let bpm = 60 / lag / hopSeconds;
-  const isSinglePulse =
-    interpolateAt(correlation, lag / 2) > 0.9 &&
-    interpolateAt(correlation, lag / 4) < 0;
-  if (
-    (isSinglePulse || (hasSubdivision && bpm < 80)) &&
-    2 * bpm <= maxBpm + 0.5
-  ) {
-    bpm *= 2;
-  } else if (hasSubdivision && bpm > 160) {
-    bpm /= 2;
-  }
-  const height = Math.max(0, peak);
-  return {
-    bpm: clamp(bpm, minBpm, maxBpm),
-    confidence: height / (height + CHANCE_CORRELATION + EPSILON),
-    beatAgeMs: 1000 * hopSeconds * (findBeatAge(envelope, getLag(bpm)) + 1.5),
-  };
+
+  return {estimateTempo};
 }
