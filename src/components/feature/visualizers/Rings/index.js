@@ -18,7 +18,7 @@ const THIN_RINGS = {
   lifetimeBeats: 4.2,
   strokeWidth: 1,
 };
-const BIRTH_HIGHLIGHT = {
+const START_HIGHLIGHT = {
   Shape: Outline,
   slotCount: 1,
   slotIndex: 0,
@@ -73,7 +73,7 @@ export function Rings({clock, layout}) {
         />
       ))}
       <SpreadingRing
-        {...BIRTH_HIGHLIGHT}
+        {...START_HIGHLIGHT}
         clock={clock}
         layout={layout}
         strokeWidth={0.6 * strokeWidth}
