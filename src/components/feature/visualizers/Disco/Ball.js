@@ -12,7 +12,7 @@ import {buildFacetPaths} from './ballGeometry';
 import {getRotation} from './rotation';
 
 // The ball is redrawn only when its surface has moved this many points, which at
-// a typical tempo is every second frame.
+// a typical tempo is every second or third frame.
 const REDRAW_DISTANCE = 0.7;
 const SHADING_STOPS = [
   [0, COLORS.text, 0.25],

@@ -1,9 +1,9 @@
 import {getRandom} from '../random';
 import {createRange} from '../range';
 
-const ROW_COUNT = 13;
+const ROW_COUNT = 12;
 const ROW_ANGLE = Math.PI / ROW_COUNT;
-const COLUMN_COUNT = 28;
+const COLUMN_COUNT = 25;
 const COLUMN_ANGLE = (2 * Math.PI) / COLUMN_COUNT;
 // Facets are inset to leave gaps, which costs far less than stroking them.
 const FACET_HALF_SIZE = 0.46;

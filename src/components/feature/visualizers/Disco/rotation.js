@@ -1,4 +1,4 @@
-const BEATS_PER_TURN = 40;
+const BEATS_PER_TURN = 56;
 
 /** Returns the angle, in radians, that the ball and its reflections share. */
 export function getRotation(clock) {
