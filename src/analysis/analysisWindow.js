@@ -1,59 +1,58 @@
 import {createAutocorrelator, createPassBand} from './autocorrelation';
-import {
-  EPSILON,
-  convertDbToPower,
-  computeMean,
-  computeStandardDeviation,
-} from './math';
+import {computeMean, computeStandardDeviation, convertDbToPower} from './math';
 import {createOnsetEnvelopes} from './onsetEnvelopes';
-import {createPitchPersistence} from './pitchPersistence';
-import {LOUDNESS_EXPONENT} from './spectralFlux';
+import {createTextureMeter} from './texture';
 
 // Bands this far below the input level hold no usable onsets.
 const FLOOR_RATIO = convertDbToPower(-60);
 const MIN_FLOOR_POWER = convertDbToPower(-140);
 
 // Bass onsets are slow and treble onsets are sharp, so the cutoffs rise with the group.
-const GROUP_PASS_BANDS = [6, 7.5, 9.5, 11.5, 14.5, 18].map(createPassBand);
-const COMBINED_PASS_BAND = createPassBand(10);
-const LOUDNESS_PASS_BAND = createPassBand(12);
+const GROUP_CUTOFFS_HZ = [6, 7.5, 9.5, 11.5, 14.5, 18];
+const COMBINED_CUTOFF_HZ = 10;
+const TIMING_CUTOFF_HZ = 12;
+const RHYTHM_PASS_BANDS = [...GROUP_CUTOFFS_HZ, COMBINED_CUTOFF_HZ].map(
+  createPassBand,
+);
+const TIMING_PASS_BAND = createPassBand(TIMING_CUTOFF_HZ);
+
+const copyValues = ringBuffer => ringBuffer.readValues().slice();
 
 /** Slides a 6 s window over the band powers, and measures it on request. */
 export function createAnalysisWindow() {
   const envelopes = createOnsetEnvelopes();
-  const pitchPersistence = createPitchPersistence();
+  const textureMeter = createTextureMeter();
   const {computeAutocorrelation} = createAutocorrelator();
-  const rhythmChannels = [
-    ...envelopes.groups.map((envelope, group) => ({
-      envelope,
-      passBand: GROUP_PASS_BANDS[group],
-    })),
-    {envelope: envelopes.combined, passBand: COMBINED_PASS_BAND},
-  ];
-  const timingChannels = [
-    {envelope: envelopes.loudness, passBand: LOUDNESS_PASS_BAND},
-  ];
 
   /** Appends one hop and returns its loudness flux. */
   function pushBands(bandPowers, inputRms) {
     const floorPower = FLOOR_RATIO * inputRms * inputRms + MIN_FLOOR_POWER;
-    pitchPersistence.pushBands(bandPowers, floorPower);
+    textureMeter.pushBands(bandPowers, floorPower);
     return envelopes.pushBands(bandPowers, floorPower);
   }
 
-  function measureWindow() {
-    const loudnessFluxes = envelopes.loudness.readValues();
-    const fluxDeviation = computeStandardDeviation(loudnessFluxes) + EPSILON;
+  /** Copies the window in its first step, so hops may be pushed between the later ones. */
+  function* measureWindow() {
+    const beatEnvelope = copyValues(envelopes.combined);
+    const rhythmEnvelopes = [...envelopes.groups.map(copyValues), beatEnvelope];
+    const timingEnvelope = copyValues(envelopes.timing);
+    const texture = textureMeter.measureTexture();
+
+    const correlation = yield* computeAutocorrelation(
+      rhythmEnvelopes,
+      RHYTHM_PASS_BANDS,
+    );
+    const timingCorrelation = yield* computeAutocorrelation(
+      [timingEnvelope],
+      [TIMING_PASS_BAND],
+    );
     return {
-      correlation: computeAutocorrelation(rhythmChannels),
-      timingCorrelation: computeAutocorrelation(timingChannels),
-      beatEnvelope: envelopes.combined.readValues().slice(),
-      pitchPersistence: pitchPersistence.measurePersistence(),
-      onsetAmplitude: fluxDeviation ** (0.5 / LOUDNESS_EXPONENT),
-      // The logarithm of the coefficient of variation.
-      burstiness: Math.log(
-        fluxDeviation / (computeMean(loudnessFluxes) + EPSILON),
-      ),
+      correlation,
+      timingCorrelation,
+      beatEnvelope,
+      fluxMean: computeMean(timingEnvelope),
+      fluxDeviation: computeStandardDeviation(timingEnvelope),
+      ...texture,
     };
   }
 

@@ -9,25 +9,25 @@ const MAX_GAIN = 16;
 // Long enough to span a beat, short enough to keep ahead of the slew limit.
 const LEVEL_SMOOTHING = getSmoothingFactor(0.7);
 
+/** Moves a gain toward the value that brings the input to the target level. */
 export function createAutoGain() {
   let meanPower = 0;
+  let gain = 1;
 
-  const autoGain = {
-    gain: 1,
-    inputRms: 0,
-    measureInput(hopPower) {
-      meanPower += LEVEL_SMOOTHING * (hopPower - meanPower);
-      autoGain.inputRms = Math.sqrt(meanPower);
-    },
-    adjustGain() {
-      const {gain, inputRms} = autoGain;
-      const targetGain = clamp(
-        TARGET_RMS / (inputRms + EPSILON),
-        MIN_GAIN,
-        MAX_GAIN,
-      );
-      autoGain.gain = clamp(targetGain, gain / MAX_STEP, gain * MAX_STEP);
-    },
-  };
-  return autoGain;
+  const getInputRms = () => Math.sqrt(meanPower);
+
+  function measureInput(hopPower) {
+    meanPower += LEVEL_SMOOTHING * (hopPower - meanPower);
+  }
+
+  function adjustGain() {
+    const targetGain = clamp(
+      TARGET_RMS / (getInputRms() + EPSILON),
+      MIN_GAIN,
+      MAX_GAIN,
+    );
+    gain = clamp(targetGain, gain / MAX_STEP, gain * MAX_STEP);
+  }
+
+  return {measureInput, adjustGain, getInputRms, getGain: () => gain};
 }

@@ -59,12 +59,16 @@ export function createAutocorrelator() {
     return correlation;
   }
 
-  /** Returns the mean autocorrelation of `channels`, each `{envelope, passBand}`; it is 1 at lag 0. */
-  function computeAutocorrelation(channels) {
+  /**
+   * Returns the mean autocorrelation of `envelopes`, each filtered by its entry
+   * of `passBands`. It is 1 at lag 0. Yields after each envelope.
+   */
+  function* computeAutocorrelation(envelopes, passBands) {
     powerSums.fill(0);
-    channels.forEach(({envelope, passBand}) =>
-      addSpectrum(envelope.readValues(), passBand),
-    );
+    for (let index = 0; index < envelopes.length; index++) {
+      addSpectrum(envelopes[index], passBands[index]);
+      yield;
+    }
     return transformSpectrum();
   }
 

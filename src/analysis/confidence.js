@@ -3,11 +3,17 @@ import {EPSILON, computeMean, interpolateAt} from './math';
 import {getBeatLags} from './tempoScores';
 
 const PEAK_MULTIPLES = [1, 2, 3, 4];
-const MIN_APERIODIC_SHARE = 0.1;
+const MIN_APERIODIC_SHARE = 0.15;
+// Music stays above this. Lower values only reflect the ripple of a hum.
+const MIN_ONSET_WIDTH = 0.4;
+// Shares of the loudness. Music moves by more on both time scales; hiss and hum do not.
+const STEADY_FLUX_DEVIATION = 0.03;
+const STEADY_BLOCK_CHANGE = 0.12;
+const STEADINESS_EXPONENT = 16;
 
-/** Returns the autocorrelation's mean, and its highest peak within four beats of `lag` each. */
+/** Returns the height of the highest peak at one to four times `lag`, and the autocorrelation's mean. */
 export const measurePeak = (correlation, lag) => ({
-  peak: Math.max(
+  height: Math.max(
     ...PEAK_MULTIPLES.map(multiple =>
       interpolateAt(correlation, multiple * lag),
     ),
@@ -20,15 +26,17 @@ export const collectEvidence = (measurement, {lag, peak, logOdds}) => ({
   intercept: 1,
   logOdds,
   // Only the part of the envelope that does not repeat can correlate by chance.
-  aperiodicity: Math.log(Math.max(1 - peak, MIN_APERIODIC_SHARE)),
+  aperiodicity: Math.log(Math.max(1 - peak.height, MIN_APERIODIC_SHARE)),
   beatStrength: measureBeatStrength(measurement.beatEnvelope, lag),
   pitchPersistence: measurement.pitchPersistence,
   // A few loud events line up by accident more easily than many.
-  burstiness: measurement.burstiness,
+  burstiness: Math.log(
+    (measurement.fluxDeviation + EPSILON) / (measurement.fluxMean + EPSILON),
+  ),
   // The flux of noise is unrelated from hop to hop; a note's onset spans several.
-  onsetWidth: measurement.correlation[2],
+  onsetWidth: Math.max(MIN_ONSET_WIDTH, measurement.correlation[2]),
   // Syllables swell more slowly than notes.
-  swellWidth: measurement.timingCorrelation[3],
+  swellWidth: Math.max(0, measurement.timingCorrelation[3]),
 });
 
 /** Returns the peak height that a wrong tempo would reach with this `evidence`. */
@@ -41,13 +49,25 @@ export const predictChanceLevel = (evidence, weights) =>
   );
 
 /**
+ * Returns a factor on the chance level that is 1 for music and large for a
+ * steady sound. A hum beats against the hop rate with perfect periodicity.
+ */
+export function getSteadinessFactor({loudness, fluxDeviation, blockChange}) {
+  const steadiness = Math.max(
+    (STEADY_FLUX_DEVIATION * loudness) / (fluxDeviation + EPSILON),
+    (STEADY_BLOCK_CHANGE * loudness) / (blockChange + EPSILON),
+  );
+  return Math.max(1, steadiness) ** STEADINESS_EXPONENT;
+}
+
+/**
  * Computes (peak − mean) / (peak + ε). The envelope is normalised to unit
  * variance plus an offset c, which adds c² to its autocorrelation at every lag.
  * c puts the mean at `chanceLevel`, so a peak that rises by as much scores 0.5.
  */
-export function computeConfidence(autocorrelation, chanceLevel) {
-  const squaredOffset = chanceLevel - autocorrelation.mean;
-  const peak = autocorrelation.peak + squaredOffset;
-  const mean = autocorrelation.mean + squaredOffset;
+export function computeConfidence(measuredPeak, chanceLevel) {
+  const squaredOffset = chanceLevel - measuredPeak.mean;
+  const peak = measuredPeak.height + squaredOffset;
+  const mean = measuredPeak.mean + squaredOffset;
   return peak > mean ? (peak - mean) / (peak + EPSILON) : 0;
 }

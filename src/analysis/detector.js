@@ -9,7 +9,7 @@ import {createResampler} from './resampler';
 import {createSilenceGate} from './silenceGate';
 import {createTempoTracker} from './tempoTracker';
 import {ANALYSIS_RATE, HOP_MS} from './timeBase';
-import {validateOptions} from './validateOptions';
+import {validateOptions, validateSamples} from './validation';
 
 const CLIPPING_HOLD_MS = 1000;
 
@@ -29,81 +29,109 @@ export function createDetector({sampleRate, bpmRange} = {}) {
   const silenceGate = createSilenceGate();
   const bandSpectrum = createBandSpectrum();
   const onsetPicker = createOnsetPicker();
-  let tempoTracker = createTempoTracker(BPM_RANGES[bpmRange]);
+  let tempoTracker = startWarmup();
   let sampleCount = 0;
   let estimateCount = 0;
   let frameTimeMs = 0;
   let lastClipAt = -Infinity;
   let isSilent = false;
 
-  // The two arrays are computed on demand, so they cost nothing while nothing is drawn.
+  function startWarmup() {
+    return createTempoTracker(BPM_RANGES[bpmRange], () => estimateCount++);
+  }
+
+  function processSound(bandPowers) {
+    autoGain.adjustGain();
+    const flux = tempoTracker.pushBands(
+      bandPowers,
+      autoGain.getInputRms(),
+      frameTimeMs,
+    );
+    onsetPicker.pushFlux(flux, autoGain.getInputRms(), frameTimeMs);
+  }
+
+  function processFrame(frame, hopPower, hopPeak, hasClipped) {
+    frameTimeMs += HOP_MS;
+    if (hasClipped) {
+      lastClipAt = frameTimeMs;
+    }
+    autoGain.measureInput(hopPower);
+    limiter.limitHop(hopPower, hopPeak, autoGain.getGain());
+    const bandPowers = bandSpectrum.computeBandPowers(frame);
+
+    const wasSilent = isSilent;
+    isSilent = silenceGate.detectSilence(hopPower, autoGain.getGain());
+    if (!isSilent) {
+      processSound(bandPowers);
+    } else if (!wasSilent) {
+      tempoTracker = startWarmup();
+    }
+  }
+
+  function push(samples) {
+    validateSamples(samples);
+    input.pushChunk(samples);
+    sampleCount += samples.length;
+  }
+
+  // Getters cost nothing until they are read, and Hermes would allocate for
+  // each fractional number stored in a property.
   const state = {
+    get status() {
+      return isSilent ? STATUS.SILENT : tempoTracker.reading.status;
+    },
+    get displayedBpm() {
+      return tempoTracker.reading.displayedBpm;
+    },
+    get candidateBpm() {
+      return tempoTracker.reading.candidateBpm;
+    },
+    get confidence() {
+      return tempoTracker.reading.confidence;
+    },
+    get estimateCount() {
+      return estimateCount;
+    },
+    get elapsedMs() {
+      return tempoTracker.getElapsedMs();
+    },
+    get audioTimeMs() {
+      return (1000 * sampleCount) / sampleRate;
+    },
+    get lastBeatAt() {
+      return tempoTracker.beatTracker.getLastBeatTime(state.audioTimeMs);
+    },
+    get beatPeriodMs() {
+      return tempoTracker.beatTracker.getPeriodMs();
+    },
+    get beatPhase() {
+      return tempoTracker.beatTracker.getPhase(state.audioTimeMs);
+    },
+    get lastOnsetAt() {
+      return onsetPicker.getLastOnsetTime();
+    },
+    get onsetStrength() {
+      return onsetPicker.getOnsetStrength();
+    },
+    get gain() {
+      return autoGain.getGain();
+    },
+    get inputRms() {
+      return autoGain.getInputRms();
+    },
+    get outputRms() {
+      return limiter.getOutputRms();
+    },
+    get isClipping() {
+      return frameTimeMs - lastClipAt < CLIPPING_HOLD_MS;
+    },
     get spectrum() {
-      return bandSpectrum.getDisplayLevels(autoGain.gain);
+      return bandSpectrum.getDisplayLevels(autoGain.getGain());
     },
     get waveform() {
       return limiter.getWaveform(framer.latestHop);
     },
   };
 
-  function processSound(bandPowers) {
-    autoGain.adjustGain();
-    const flux = tempoTracker.pushBands(
-      bandPowers,
-      autoGain.inputRms,
-      frameTimeMs,
-    );
-    onsetPicker.pushFlux(flux, autoGain.inputRms, frameTimeMs);
-    if (tempoTracker.isEstimateDue()) {
-      tempoTracker.runEstimate(frameTimeMs);
-      estimateCount++;
-    }
-  }
-
-  function processFrame(frame) {
-    frameTimeMs += HOP_MS;
-    if (frame.hasClipped) {
-      lastClipAt = frameTimeMs;
-    }
-    autoGain.measureInput(frame.hopPower);
-    limiter.limitFrame(frame, autoGain.gain);
-    const bandPowers = bandSpectrum.computeBandPowers(frame.samples);
-
-    const wasSilent = isSilent;
-    isSilent = silenceGate.detectSilence(frame.hopPower, autoGain.gain);
-    if (!isSilent) {
-      processSound(bandPowers);
-    } else if (!wasSilent) {
-      tempoTracker = createTempoTracker(BPM_RANGES[bpmRange]);
-    }
-  }
-
-  function updateState() {
-    const {reading, beatTracker} = tempoTracker;
-    state.status = isSilent ? STATUS.SILENT : reading.status;
-    state.displayedBpm = reading.displayedBpm;
-    state.candidateBpm = reading.candidateBpm;
-    state.confidence = reading.confidence;
-    state.elapsedMs = reading.elapsedMs;
-    state.estimateCount = estimateCount;
-    state.audioTimeMs = (1000 * sampleCount) / sampleRate;
-    state.lastBeatAt = beatTracker.getLastBeatTime(state.audioTimeMs);
-    state.beatPeriodMs = beatTracker.getPeriodMs();
-    state.beatPhase = beatTracker.getPhase(state.audioTimeMs);
-    state.lastOnsetAt = onsetPicker.lastOnsetAt;
-    state.onsetStrength = onsetPicker.onsetStrength;
-    state.gain = autoGain.gain;
-    state.inputRms = autoGain.inputRms;
-    state.outputRms = limiter.getOutputRms();
-    state.isClipping = frameTimeMs - lastClipAt < CLIPPING_HOLD_MS;
-  }
-
-  function push(samples) {
-    input.pushChunk(samples);
-    sampleCount += samples.length;
-    updateState();
-  }
-
-  updateState();
   return {push, state};
 }

@@ -8,18 +8,13 @@ const DC_SMOOTHING = (2 * Math.PI * DC_CUTOFF_HZ) / ANALYSIS_RATE;
 
 /**
  * Cuts a stream of chunks into half-overlapping frames with no DC offset, and
- * calls `onFrame` with the same `frame` object once per hop. This frame is the
- * only audio that the detector holds.
+ * calls `onFrame(frame, hopPower, hopPeak, hasClipped)` once per hop. Samples
+ * that are not finite become 0.
  */
 export function createFramer(onFrame) {
   const pendingHop = new Float32Array(HOP_SIZE);
-  const frame = {
-    samples: new Float32Array(FFT_SIZE),
-    hopPower: 0,
-    hopPeak: 0,
-    hasClipped: false,
-  };
-  const latestHop = frame.samples.subarray(HOP_SIZE);
+  const frame = new Float32Array(FFT_SIZE);
+  const latestHop = frame.subarray(HOP_SIZE);
   let pendingCount = 0;
   let pendingEnergy = 0;
   let pendingPeakPower = 0;
@@ -58,16 +53,18 @@ export function createFramer(onFrame) {
   }
 
   function emitFrame() {
-    frame.samples.set(latestHop);
+    frame.copyWithin(0, HOP_SIZE);
     latestHop.set(pendingHop);
-    frame.hopPower = pendingEnergy / HOP_SIZE;
-    frame.hopPeak = Math.sqrt(pendingPeakPower);
-    frame.hasClipped = hasPendingClip;
+    onFrame(
+      frame,
+      pendingEnergy / HOP_SIZE,
+      Math.sqrt(pendingPeakPower),
+      hasPendingClip,
+    );
     pendingCount = 0;
     pendingEnergy = 0;
     pendingPeakPower = 0;
     hasPendingClip = false;
-    onFrame(frame);
   }
 
   function pushChunk(chunk) {

@@ -10,7 +10,7 @@ export function createLimiter() {
   let limitedGain = 1;
   let outputPower = 0;
 
-  function limitFrame({hopPower, hopPeak}, gain) {
+  function limitHop(hopPower, hopPeak, gain) {
     limitedGain = Math.min(gain, CEILING / (hopPeak + EPSILON));
     outputPower +=
       METER_SMOOTHING * (hopPower * limitedGain * limitedGain - outputPower);
@@ -23,5 +23,5 @@ export function createLimiter() {
     return waveform;
   }
 
-  return {limitFrame, getWaveform, getOutputRms: () => Math.sqrt(outputPower)};
+  return {limitHop, getWaveform, getOutputRms: () => Math.sqrt(outputPower)};
 }

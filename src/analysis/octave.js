@@ -12,7 +12,7 @@ const PREFERRED_RANGE = {
 const PREFERENCE_FACTOR = 10;
 // The displayed octave has this advantage, and stays preferred this far past 80 or 160.
 const HYSTERESIS_FACTOR = 3;
-const EDGE_TOLERANCE = 1.05;
+const EDGE_TOLERANCE = 1.01;
 // Pulses weaker than this are indistinguishable, so the preference decides.
 const STRENGTH_FLOOR = 0.055;
 // Measurement error must not push a tempo at a range's end into another octave.

@@ -11,7 +11,10 @@ const VARIANCE_FLOOR = 0.01;
 // Low instruments mark the beat more often than high ones do.
 const BEAT_WEIGHTS = [0.25, 0.25, 0.17, 0.1, 0.09, 0.14];
 
-/** Keeps the last 6 s of each onset envelope: one per band group, their weighted sum, and the loudness flux. */
+/**
+ * Keeps the last 6 s of the onset envelopes: each band group's flux as a running
+ * standard score, their weighted sum, and the loudness flux for timing.
+ */
 export function createOnsetEnvelopes() {
   const groupFlux = createGroupFlux();
   const loudnessFlux = createLoudnessFlux();
@@ -19,7 +22,7 @@ export function createOnsetEnvelopes() {
   const variances = new Float64Array(GROUP_COUNT);
   const groups = Array.from(means, () => createRingBuffer(WINDOW_HOPS));
   const combined = createRingBuffer(WINDOW_HOPS);
-  const loudness = createRingBuffer(WINDOW_HOPS);
+  const timing = createRingBuffer(WINDOW_HOPS);
   let hopCount = -SETTLING_HOPS;
 
   /** Appends one hop and returns its loudness flux. */
@@ -44,9 +47,9 @@ export function createOnsetEnvelopes() {
       weightedSum += BEAT_WEIGHTS[group] * standardScore;
     }
     combined.pushValue(weightedSum);
-    loudness.pushValue(flux);
+    timing.pushValue(flux);
     return flux;
   }
 
-  return {pushBands, groups, combined, loudness};
+  return {pushBands, groups, combined, timing};
 }

@@ -16,26 +16,29 @@ export function createOnsetPicker() {
   let meanFlux = 0;
   let peakFlux = 0;
   let previousFlux = 0;
+  let lastOnsetAt = 0;
+  let onsetStrength = 0;
 
-  const picker = {
-    lastOnsetAt: 0,
-    onsetStrength: 0,
-    pushFlux(flux, inputRms, timeMs) {
-      const rippleFlux = RIPPLE_RATIO * inputRms ** (2 * LOUDNESS_EXPONENT);
-      const onsetAt = timeMs - LATENCY_MS;
-      const isOnset =
-        flux < previousFlux &&
-        previousFlux > THRESHOLD_RATIO * meanFlux + rippleFlux &&
-        onsetAt - picker.lastOnsetAt >= MIN_INTERVAL_MS;
-      if (isOnset) {
-        picker.lastOnsetAt = onsetAt;
-        picker.onsetStrength = previousFlux / peakFlux;
-      }
-      hopCount++;
-      meanFlux += Math.max(MEAN_SMOOTHING, 1 / hopCount) * (flux - meanFlux);
-      peakFlux = Math.max(flux, peakFlux * (1 - PEAK_RELEASE));
-      previousFlux = flux;
-    },
+  function pushFlux(flux, inputRms, timeMs) {
+    const rippleFlux = RIPPLE_RATIO * inputRms ** (2 * LOUDNESS_EXPONENT);
+    const onsetAt = timeMs - LATENCY_MS;
+    const isOnset =
+      flux < previousFlux &&
+      previousFlux > THRESHOLD_RATIO * meanFlux + rippleFlux &&
+      onsetAt - lastOnsetAt >= MIN_INTERVAL_MS;
+    if (isOnset) {
+      lastOnsetAt = onsetAt;
+      onsetStrength = previousFlux / peakFlux;
+    }
+    hopCount++;
+    meanFlux += Math.max(MEAN_SMOOTHING, 1 / hopCount) * (flux - meanFlux);
+    peakFlux = Math.max(flux, peakFlux * (1 - PEAK_RELEASE));
+    previousFlux = flux;
+  }
+
+  return {
+    pushFlux,
+    getLastOnsetTime: () => lastOnsetAt,
+    getOnsetStrength: () => onsetStrength,
   };
-  return picker;
 }

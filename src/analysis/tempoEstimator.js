@@ -1,6 +1,7 @@
 import {
   collectEvidence,
   computeConfidence,
+  getSteadinessFactor,
   measurePeak,
   predictChanceLevel,
 } from './confidence';
@@ -15,11 +16,11 @@ import {isClearEstimate, isSameTempo} from './updateRule';
 // Factors on the chance level. A candidate that earlier windows helped to pick
 // may only repeat their error, and replacing a number needs the most proof.
 const CHANGED_MUSIC_FACTOR = 0.7;
-const SAME_MUSIC_FACTOR = 2.5;
-const JUMP_FACTOR = 20;
+const SAME_MUSIC_FACTOR = 3;
+const JUMP_FACTOR = 40;
 const FEEDBACK_FACTOR = 1e4;
 // Each unclear estimate raises the jump factor to this power, so that a stale number gives way.
-const JUMP_DECAY = 0.75;
+const JUMP_DECAY = 0.8;
 
 /** Turns each measured window into a tempo and its confidence. */
 export function createTempoEstimator(range, weights) {
@@ -29,7 +30,7 @@ export function createTempoEstimator(range, weights) {
   let lastClearBpm = null;
   let jumpFactor = 1;
 
-  function getChanceFactor(bpm, hasMusicChanged) {
+  function getContextFactor(bpm, hasMusicChanged) {
     if (hasMusicChanged) {
       return CHANGED_MUSIC_FACTOR;
     }
@@ -42,7 +43,7 @@ export function createTempoEstimator(range, weights) {
   }
 
   function estimateTempo(measurement) {
-    const {correlation, onsetAmplitude} = measurement;
+    const {correlation} = measurement;
     const {candidate, logOdds, hasMusicChanged} = posterior.pickCandidate(
       scoreCandidates(correlation, weights.metreTemplates),
     );
@@ -64,16 +65,17 @@ export function createTempoEstimator(range, weights) {
     const peak = measurePeak(correlation, lag);
     const evidence = collectEvidence(measurement, {
       lag: convertBpmToLag(bpm),
-      peak: peak.peak,
+      peak,
       logOdds,
     });
-    const chanceFactor = detectFeedback(bpm, onsetAmplitude)
+    const contextFactor = detectFeedback(measurement, bpm)
       ? FEEDBACK_FACTOR
-      : getChanceFactor(bpm, hasMusicChanged);
-    const confidence = computeConfidence(
-      peak,
-      chanceFactor * predictChanceLevel(evidence, weights.chanceLevel),
-    );
+      : getContextFactor(bpm, hasMusicChanged);
+    const chanceLevel =
+      predictChanceLevel(evidence, weights.chanceLevel) *
+      getSteadinessFactor(measurement) *
+      contextFactor;
+    const confidence = computeConfidence(peak, chanceLevel);
 
     isFirstWindow = false;
     if (isClearEstimate(confidence)) {

@@ -10,7 +10,7 @@ const PRIOR_EXPONENT = 0.7;
 // The music has changed when the previous tempo's log-likelihood falls this far.
 const CHANGE_SCORE_DROP = 8.7;
 // Part of an earlier, higher score is kept, so that a crossfade counts as one fall.
-const SCORE_RETENTION = 0.8;
+const SCORE_RETENTION = 0.9;
 // Candidates within 3% of each other count as one tempo.
 const PEAK_RADIUS = 5;
 const MAX_LOG_ODDS = 9;

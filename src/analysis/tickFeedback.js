@@ -1,28 +1,38 @@
-import {convertDbToAmplitude} from './math';
+import {convertDbToPower, interpolateAt} from './math';
+import {LOUDNESS_EXPONENT} from './spectralFlux';
+import {convertBpmToLag} from './timeBase';
+import {isSameTempo} from './updateRule';
 
-const LEVEL_DROP = convertDbToAmplitude(-8);
-const MIN_SLOWDOWN = 0.0015;
-const MAX_SLOWDOWN = 0.04;
+const LEVEL_DROP = convertDbToPower(-8) ** LOUDNESS_EXPONENT;
+const TEMPO_SAG = 0.9985;
+// Bounds on the autocorrelation at half a beat.
+const ABSENT_OFF_BEAT = 0.03;
+const CLEAR_OFF_BEAT = 0.25;
 const HISTORY_LENGTH = 3;
 
 /**
- * Recognises the haptic tick heard through the microphone after the music has
- * stopped. It is far quieter than the music was, and because each tick is late
- * for the beat that fired it, the tempo sags. Music turned down keeps its tempo.
+ * Recognises the haptic tick, heard through the microphone after the music has
+ * stopped. It is a bare pulse at the music's tempo but far quieter. Unlike a
+ * metronome turned down it slows, since each tick is late for its own beat.
  */
 export function createTickFeedbackDetector() {
   let history = [];
 
-  function detectFeedback(bpm, onsetAmplitude) {
-    const isFeedback = history.some(earlier => {
-      const slowdown = 1 - bpm / earlier.bpm;
-      return (
-        onsetAmplitude < LEVEL_DROP * earlier.onsetAmplitude &&
-        slowdown > MIN_SLOWDOWN &&
-        slowdown < MAX_SLOWDOWN
-      );
-    });
-    history = [...history, {bpm, onsetAmplitude}].slice(-HISTORY_LENGTH);
+  function detectFeedback({correlation, fluxDeviation}, bpm) {
+    const offBeatCorrelation = interpolateAt(
+      correlation,
+      convertBpmToLag(bpm) / 2,
+    );
+    const isRemnantOf = earlier =>
+      isSameTempo(bpm, earlier.bpm) &&
+      fluxDeviation < LEVEL_DROP * earlier.fluxDeviation &&
+      (earlier.offBeatCorrelation > CLEAR_OFF_BEAT ||
+        bpm < TEMPO_SAG * earlier.bpm);
+    const isFeedback =
+      offBeatCorrelation < ABSENT_OFF_BEAT && history.some(isRemnantOf);
+    history = [...history, {bpm, fluxDeviation, offBeatCorrelation}].slice(
+      -HISTORY_LENGTH,
+    );
     return isFeedback;
   }
 

@@ -20,3 +20,9 @@ export function validateOptions({sampleRate, bpmRange}) {
     );
   }
 }
+
+export function validateSamples(samples) {
+  if (samples?.[Symbol.toStringTag] !== 'Float32Array') {
+    throw new TypeError('samples must be a Float32Array');
+  }
+}
