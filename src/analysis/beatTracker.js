@@ -25,13 +25,11 @@ export function createBeatTracker(readEnvelope, beatTemplate) {
   let anchorMs = 0;
   let nextAlignmentMs = Infinity;
 
+  const countBeats = timeMs =>
+    periodMs === null ? 0 : Math.max(0, timeMs - anchorMs) / periodMs;
+  const getPhase = timeMs => countBeats(timeMs) % 1;
   const getLastBeatTime = timeMs =>
-    periodMs === null
-      ? 0
-      : anchorMs + periodMs * Math.floor((timeMs - anchorMs) / periodMs);
-
-  const getPhase = timeMs =>
-    periodMs === null ? 0 : ((timeMs - anchorMs) / periodMs) % 1;
+    anchorMs + (periodMs ?? 0) * Math.floor(countBeats(timeMs));
 
   function alignGrid(timeMs, continuityBonus) {
     const profile = computeBeatProfile(readEnvelope(), periodMs / HOP_MS);

@@ -1,11 +1,12 @@
 import {measureBeatStrength} from './beatProfile';
-import {EPSILON, computeMean, interpolateAt} from './math';
+import {EPSILON, clamp, computeMean, interpolateAt} from './math';
 import {getBeatLags} from './tempoScores';
 
 const PEAK_MULTIPLES = [1, 2, 3, 4];
 const MIN_APERIODIC_SHARE = 0.15;
-// Music stays above this. Lower values only reflect the ripple of a hum.
+// Below this span the width only reflects a hum's ripple, and above it, speech.
 const MIN_ONSET_WIDTH = 0.4;
+const MAX_ONSET_WIDTH = 0.66;
 // Shares of the loudness. Music moves by more on both time scales; hiss and hum do not.
 const STEADY_FLUX_DEVIATION = 0.03;
 const STEADY_BLOCK_CHANGE = 0.12;
@@ -34,7 +35,11 @@ export const collectEvidence = (measurement, {lag, peak, logOdds}) => ({
     (measurement.fluxDeviation + EPSILON) / (measurement.fluxMean + EPSILON),
   ),
   // The flux of noise is unrelated from hop to hop; a note's onset spans several.
-  onsetWidth: Math.max(MIN_ONSET_WIDTH, measurement.correlation[2]),
+  onsetWidth: clamp(
+    measurement.correlation[2],
+    MIN_ONSET_WIDTH,
+    MAX_ONSET_WIDTH,
+  ),
   // Syllables swell more slowly than notes.
   swellWidth: Math.max(0, measurement.timingCorrelation[3]),
 });

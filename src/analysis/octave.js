@@ -10,8 +10,9 @@ const PREFERRED_RANGE = {
 };
 // Outside 80–160, a pulse must be this many times as strong to be shown.
 const PREFERENCE_FACTOR = 10;
-// The displayed octave has this advantage, and stays preferred this far past 80 or 160.
+// The advantage of the octave on display.
 const HYSTERESIS_FACTOR = 3;
+// A tempo that hovers at 80 or 160 stays preferred this far past it.
 const EDGE_TOLERANCE = 1.01;
 // Pulses weaker than this are indistinguishable, so the preference decides.
 const STRENGTH_FLOOR = 0.055;

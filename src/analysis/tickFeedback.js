@@ -12,8 +12,9 @@ const HISTORY_LENGTH = 3;
 
 /**
  * Recognises the haptic tick, heard through the microphone after the music has
- * stopped. It is a bare pulse at the music's tempo but far quieter. Unlike a
- * metronome turned down it slows, since each tick is late for its own beat.
+ * stopped: a bare pulse at the music's tempo, but far quieter. Unlike music
+ * turned down, it has lost the off-beats. Unlike a metronome turned down, it
+ * slows, because each tick is late for the beat that fired it.
  */
 export function createTickFeedbackDetector() {
   let history = [];
