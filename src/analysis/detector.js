@@ -15,7 +15,7 @@ const CLIPPING_HOLD_MS = 1000;
 
 /**
  * Returns `push(samples)`, which takes raw mono samples in chunks of any
- * length, and `state`, which each push updates in place (docs/detector.md).
+ * length, and `state`, whose getters read the latest result (docs/detector.md).
  */
 export function createDetector({sampleRate, bpmRange} = {}) {
   validateOptions({sampleRate, bpmRange});

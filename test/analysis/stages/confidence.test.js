@@ -1,5 +1,6 @@
 import {renderGroove} from '../../../dev/audio/signals';
 import {
+  collectEvidence,
   computeConfidence,
   getSteadinessFactor,
   predictChanceLevel,
@@ -26,6 +27,17 @@ test('the chance level is log-linear in the evidence', () => {
       {intercept: 1, logOdds: -0.5},
     ),
   ).toBeCloseTo(Math.exp(-1));
+});
+
+test.each([
+  [0.2, 0.4],
+  [0.6, 0.6],
+  [0.8, 0.66],
+])('an onset width of %d counts as %d', (width, expected) => {
+  const [measurement] = measureWindows(renderGroove({bpm: 120, seconds: 6.1}));
+  measurement.correlation[2] = width;
+  const candidate = {lag: 43, peak: {height: 0.5}, logOdds: 0};
+  expect(collectEvidence(measurement, candidate).onsetWidth).toBe(expected);
 });
 
 test('the steadiness factor leaves music alone', () => {
