@@ -18,10 +18,10 @@ export const FITTED_WEIGHTS = {
     intercept: 9.71,
     logOdds: -0.37,
     aperiodicity: 2.23,
-    beatStrength: -3.18,
-    pitchPersistence: -5.09,
+    beatStrength: -3.19,
+    pitchPersistence: -5.1,
     burstiness: 1.15,
-    onsetWidth: -13.5,
+    onsetWidth: -13.48,
     swellWidth: 4.7,
   },
   beatTemplate: [

@@ -28,7 +28,7 @@ const LAG_MULTIPLES = [
   [8],
 ];
 // After the lags come the candidate's position in the octave, and a constant.
-export const FEATURE_COUNT = LAG_MULTIPLES.length + 2;
+const FEATURE_COUNT = LAG_MULTIPLES.length + 2;
 
 // Shorter lags lie on the peak at lag 0, and longer ones overlap too little.
 const FIRST_BEAT_LAG = 10;
