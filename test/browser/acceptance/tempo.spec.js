@@ -39,6 +39,7 @@ test('3. First result time', async ({openApp}) => {
   const page = await openApp({
     samples: renderClickTrack({bpm: 120, seconds: 12}),
   });
+  const microphone = await observeMicrophone(page);
   const screen = await observeScreen(page);
 
   await allowMicrophone(page);
@@ -47,7 +48,7 @@ test('3. First result time', async ({openApp}) => {
   const firstResult = (await screen.getViews()).find(({bpm}) => bpm > 0);
   expect(Math.abs(firstResult.bpm - 120)).toBeLessThanOrEqual(1);
   expect(
-    firstResult.timeMs - (await screen.getFirstClickTimeMs()),
+    firstResult.timeMs - (await microphone.getStartTimeMs()),
   ).toBeLessThanOrEqual(7000);
 });
 

@@ -22,28 +22,19 @@ export async function observeMicrophone(page) {
   };
 }
 
-/** Records the time of the first click and each change of the app's text. */
+/** Records each change of the app's text, with its time. */
 export async function observeScreen(page) {
-  const log = await page.evaluateHandle(() => {
+  const views = await page.evaluateHandle(() => {
     const app = document.getElementById('app');
-    const record = {firstClickTimeMs: null, views: []};
-    app.addEventListener(
-      'click',
-      () => (record.firstClickTimeMs = performance.now()),
-      {capture: true, once: true},
-    );
+    const records = [];
     new MutationObserver(() =>
-      record.views.push({
+      records.push({
         timeMs: performance.now(),
         text: app.textContent,
         bpm: Number(app.querySelector('[data-testid=bpm-number]')?.textContent),
       }),
     ).observe(app, {subtree: true, childList: true, characterData: true});
-    return record;
+    return records;
   });
-  return {
-    getFirstClickTimeMs: () =>
-      log.evaluate(({firstClickTimeMs}) => firstClickTimeMs),
-    getViews: () => log.evaluate(({views}) => views),
-  };
+  return {getViews: () => views.jsonValue()};
 }
