@@ -37,9 +37,11 @@ export function createTempoEstimator(range, weights) {
     if (isFirstWindow) {
       return 1;
     }
-    return (
-      SAME_MUSIC_FACTOR * (isSameTempo(bpm, lastClearBpm) ? 1 : jumpFactor)
+    // A tempo that crosses 80 or 160 changes octave but is the same pulse.
+    const isSamePulse = [bpm / 2, bpm, 2 * bpm].some(octave =>
+      isSameTempo(octave, lastClearBpm),
     );
+    return SAME_MUSIC_FACTOR * (isSamePulse ? 1 : jumpFactor);
   }
 
   function estimateTempo(measurement) {

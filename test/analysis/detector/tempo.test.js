@@ -1,5 +1,6 @@
 import {
   GROOVE_PARTS,
+  concatenateSignals,
   renderClickTrack,
   renderGroove,
   renderPattern,
@@ -149,3 +150,16 @@ test('a metronome reads under a louder mains hum', () => {
     96,
   );
 });
+
+test.each([-30, -18])(
+  'a groove that speeds up past 160 over noise at %d dBFS locks at half time',
+  noiseDbfs => {
+    const samples = concatenateSignals(
+      renderGroove({bpm: 159, seconds: (32 * 60) / 159}),
+      renderGroove({bpm: 161, seconds: (16 * 60) / 161}),
+      renderGroove({bpm: 163, seconds: 9}),
+    );
+
+    expectLocked(recordDetector(addNoise(samples, noiseDbfs)).state, 81.5, 0.3);
+  },
+);
